@@ -1,0 +1,5 @@
+export const LANGUAGES = ['ja', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** One text in every language of the app. */
+export type Localized = Record<Language, string>;
