@@ -62,6 +62,8 @@ export interface Entry {
   status: Status;
   submittedAt: Day | null;
   userOverrideDate: Day | null;
+  /** The override is an offered date that no source confirms. */
+  unconfirmed: boolean;
   note: string;
   custom?: CustomDeadline;
 }
@@ -87,8 +89,8 @@ export interface ReminderLog {
   remindedOn: Day | null;
 }
 
-/** Everything that is stored. Each field is one collection. */
-export interface Household {
+/** What the user has entered, and so what a backup holds. */
+export interface HomeRecord {
   profile: Profile;
   procedures: Record<string, Entry>;
   /** The keys of the ticked papers, by procedure id. */
@@ -98,15 +100,36 @@ export interface Household {
   reminderPrefs: Record<DeductionType, boolean>;
   /** The ids of the chosen subsidy programmes. */
   programmes: string[];
+}
+
+/** Everything that this phone stores. Each field is one collection. */
+export interface Household extends HomeRecord {
   prompts: Prompts;
   reminderLog: ReminderLog;
 }
+
+export const CUSTOM_ID_PREFIX = 'custom-';
+
+export const countCustom = ({procedures}: Pick<HomeRecord, 'procedures'>) =>
+  Object.keys(procedures).filter(id => id.startsWith(CUSTOM_ID_PREFIX)).length;
 
 export const BLANK_ENTRY: Entry = {
   status: 'open',
   submittedAt: null,
   userOverrideDate: null,
+  unconfirmed: false,
   note: '',
+};
+
+/** The change to an entry when the user sets its date, or clears it. */
+export const ownDate = (userOverrideDate: Day | null) => ({
+  userOverrideDate,
+  unconfirmed: false,
+});
+
+export const DEFAULT_CUSTOM: Omit<CustomDeadline, 'title' | 'dueDate'> = {
+  category: 'custom',
+  reminderOffsets: [7, 0],
 };
 
 export const DEFAULT_FACTS = {

@@ -39,6 +39,10 @@ export const isWeekend = (day: Day) => new Date(day).getUTCDay() % 6 === 0;
 
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
 
+/** Both ends are included. */
+export const yearsFrom = (first: number, last: number) =>
+  Array.from({length: Math.max(0, last - first + 1)}, (_, i) => first + i);
+
 export const monthDayOf = (day: Day) => day.slice(5);
 
 export const inYear = (year: number, monthDay: string): Day =>

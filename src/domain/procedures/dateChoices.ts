@@ -1,0 +1,56 @@
+import {rules} from '../../data/rules';
+import type {Day} from '../../data/vocabulary';
+import {inYear, isDay, plusDays, plusMonths, yearOf} from '../calendar/days';
+import {closureOn} from '../calendar/shifting';
+import {ownDate} from '../household';
+import {isOpen, type Procedure} from './procedure';
+
+export const acquisitionTaxChoices = (handoverDate: Day) =>
+  rules.periods.acquisitionTax.usualDays.map(count => ({
+    count,
+    date: plusDays(handoverDate, count),
+  }));
+
+export const insuranceChoices = (handoverDate: Day) =>
+  rules.periods.insurance.termYears.map(count => ({
+    count,
+    date: plusMonths(handoverDate, count * 12),
+  }));
+
+const yearEndYearOf = ({templateKey, guideline}: Procedure) =>
+  templateKey === 'yearEnd' ? guideline?.taxYear : undefined;
+
+/** Where the picker opens. It is never saved unless the user picks it. */
+export function likelyDay(procedure: Procedure) {
+  const taxYear = yearEndYearOf(procedure);
+  return taxYear ? inYear(taxYear, '11-01') : undefined;
+}
+
+/** Carries one year's company deadline over to each later, open year. */
+export function sameDayInLaterYears(
+  procedures: Procedure[],
+  from: Procedure,
+  date: Day,
+) {
+  const fromYear = yearEndYearOf(from) ?? Infinity;
+  return Object.fromEntries(
+    procedures.filter(isOpen).flatMap(procedure => {
+      const yearsLater = (yearEndYearOf(procedure) ?? 0) - fromYear;
+      const carried = yearsLater > 0 && plusMonths(date, yearsLater * 12);
+      return carried && isDay(carried)
+        ? [[procedure.id, ownDate(carried)]]
+        : [];
+    }),
+  );
+}
+
+/** What is worth a second look about a date that the user has entered. */
+export function doubtsAbout(procedure: Procedure, date: Day) {
+  const {standardDate} = procedure;
+  const taxYear = yearEndYearOf(procedure);
+  return [
+    standardDate !== null && date > standardDate && ('afterGuideline' as const),
+    taxYear !== undefined && yearOf(date) !== taxYear && ('otherYear' as const),
+    closureOn(date) !== null && ('closedDay' as const),
+  ].filter(doubt => doubt !== false);
+}

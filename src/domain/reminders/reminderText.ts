@@ -1,0 +1,41 @@
+import type {Wording} from '../../i18n/wording';
+import type {Mention, ReminderDay} from './reminderDays';
+
+const MOST_NAMED = 5;
+
+// Titles are joined on, not interpolated, so that users' text stays text.
+function describe({procedure, about, daysLeft}: Mention, wording: Wording) {
+  const {t, counted} = wording;
+  if (about === 'opening') {
+    return procedure.shortTitle + t('reminder.opens');
+  }
+  const title =
+    about === 'refundLimit' ? t('reminder.refundLimit') : procedure.shortTitle;
+  return title + counted('reminder.daysLeft', daysLeft);
+}
+
+function listDeadlines(mentions: Mention[], wording: Wording) {
+  const {counted, comma} = wording;
+  const unnamed = mentions.length - MOST_NAMED;
+  return (
+    counted('reminder.lead', mentions.length) +
+    mentions
+      .slice(0, MOST_NAMED)
+      .map(mention => describe(mention, wording))
+      .join(comma) +
+    (unnamed > 0 ? counted('reminder.more', unnamed) : '')
+  );
+}
+
+export function reminderText(
+  {mentions, decemberNotices}: ReminderDay,
+  asksToOpen: boolean,
+  wording: Wording,
+) {
+  const {t} = wording;
+  return [
+    ...(mentions.length > 0 ? [listDeadlines(mentions, wording)] : []),
+    ...decemberNotices.map(type => t(`reminder.december.${type}`)),
+    ...(asksToOpen ? [t('reminder.openApp')] : []),
+  ].join('\n');
+}
