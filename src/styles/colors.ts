@@ -79,3 +79,15 @@ export const fixedColors = {
   cardShadow: '0 1px 3px rgba(15, 18, 34, 0.08)',
   floatingShadow: '0 4px 12px rgba(49, 46, 129, 0.35)',
 };
+
+/** A colour for text or an icon. */
+export type Ink = Tone | 'text' | 'muted' | 'accent' | 'onAccent' | 'onHeader';
+
+export function inkOf(palette: Palette, ink: Ink) {
+  if (ink === 'onHeader') {
+    return fixedColors.onHeader;
+  }
+  return ink in palette.tones
+    ? palette.tones[ink as Tone].ink
+    : palette[ink as Exclude<Ink, Tone | 'onHeader'>];
+}

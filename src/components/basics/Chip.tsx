@@ -1,0 +1,30 @@
+import {StyleSheet, View} from 'react-native';
+import {usePalette} from '../../contexts/ThemeContext';
+import type {Tone} from '../../styles/colors';
+import {radius, space} from '../../styles/metrics';
+import {Text} from './Text';
+
+export interface ChipProps {
+  label: string;
+  tone: Tone;
+}
+
+export function Chip({label, tone}: ChipProps) {
+  const backgroundColor = usePalette().tones[tone].tint;
+  return (
+    <View style={[styles.chip, {backgroundColor}]}>
+      <Text size="caption" ink={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm + 1,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+  },
+});

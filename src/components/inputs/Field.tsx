@@ -1,0 +1,53 @@
+import type {ReactNode} from 'react';
+import {themedStyles} from '../../contexts/ThemeContext';
+import {LIMITS} from '../../domain/validation/fields';
+import {useWording} from '../../hooks/useStore';
+import type {ErrorKey} from '../../i18n/wording';
+import {radius, space} from '../../styles/metrics';
+import {Stack} from '../basics/Stack';
+import {Text} from '../basics/Text';
+
+export interface FieldProps {
+  label: string;
+  /** For a field whose place already says what it is. */
+  labelHidden?: boolean;
+  help?: string;
+  error?: ErrorKey;
+}
+
+export function FieldError({error}: {error: ErrorKey}) {
+  const {t} = useWording();
+  return (
+    <Text role="alert" aria-live="polite" size="small" ink="red" bold>
+      {t(`errors.${error}`, LIMITS)}
+    </Text>
+  );
+}
+
+export function Field(props: FieldProps & {children: ReactNode}) {
+  const {label, labelHidden, help, error, children} = props;
+  return (
+    <Stack gap="sm">
+      {!labelHidden && <Text bold>{label}</Text>}
+      {children}
+      {error && <FieldError error={error} />}
+      {help ? (
+        <Text size="small" ink="muted">
+          {help}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export const useInputStyles = themedStyles(palette => ({
+  box: {
+    minHeight: 48,
+    padding: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  invalid: {borderColor: palette.tones.red.ink},
+}));

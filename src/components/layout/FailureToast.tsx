@@ -1,0 +1,39 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {LIMITS} from '../../domain/validation/fields';
+import {useAppDispatch, useAppSelector, useWording} from '../../hooks/useStore';
+import {failureCleared} from '../../store/sessionSlice';
+import {fixedColors} from '../../styles/colors';
+import {radius, space} from '../../styles/metrics';
+import {Notice} from '../basics/Notice';
+
+/** A sheet covers the app's own toast, so each sheet draws one too. */
+export function FailureToast() {
+  const {t} = useWording();
+  const dispatch = useAppDispatch();
+  const failure = useAppSelector(state => state.session.failure);
+  const top = useSafeAreaInsets().top + space.sm;
+  return (
+    failure && (
+      <View role="alert" aria-live="assertive" style={[styles.toast, {top}]}>
+        <Notice
+          tone="red"
+          icon="alert-circle"
+          text={t(`errors.${failure}`, LIMITS)}
+          onDismiss={() => dispatch(failureCleared())}
+        />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    zIndex: 2,
+    left: space.md,
+    right: space.md,
+    borderRadius: radius.card,
+    boxShadow: fixedColors.floatingShadow,
+  },
+});

@@ -1,0 +1,46 @@
+import type {ReactNode} from 'react';
+import {Chip} from '../basics/Chip';
+import {Inline, Stack} from '../basics/Stack';
+import {Text} from '../basics/Text';
+
+interface HeadingProps {
+  title: string;
+  badge?: string;
+  urgent?: boolean;
+}
+
+export function SectionHeading({title, badge, urgent}: HeadingProps) {
+  return (
+    <Inline gap="sm" wrap>
+      <Text
+        role="heading"
+        aria-level={2}
+        size="heading"
+        ink={urgent ? 'red' : 'text'}
+        bold>
+        {title}
+      </Text>
+      {badge ? <Chip label={badge} tone={urgent ? 'red' : 'indigo'} /> : null}
+    </Inline>
+  );
+}
+
+export function Section({
+  children,
+  ...heading
+}: HeadingProps & {children: ReactNode}) {
+  return (
+    <Stack gap="sm">
+      <SectionHeading {...heading} />
+      {children}
+    </Stack>
+  );
+}
+
+export function Footnote({text}: {text: string}) {
+  return (
+    <Text size="caption" ink="muted" centered>
+      {text}
+    </Text>
+  );
+}

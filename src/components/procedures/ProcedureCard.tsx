@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Day} from '../../data/vocabulary';
+import {
+  isOpen,
+  isOverdue,
+  isPending,
+  type Procedure,
+} from '../../domain/procedures/procedure';
+import {useCountdown} from '../../hooks/useCountdown';
+import {useToday, useWording} from '../../hooks/useStore';
+import {Card} from '../basics/Card';
+import {chevron, RowContent} from '../basics/Row';
+import {Stack} from '../basics/Stack';
+import {Text} from '../basics/Text';
+import {dateLine} from './dateLine';
+import {CATEGORY_EMBLEMS} from './emblems';
+import {StatusChip} from './StatusChip';
+
+function DaysLeft({due, overdue}: {due: Day; overdue: boolean}) {
+  return (
+    <Text
+      bold
+      size={overdue ? 'small' : 'body'}
+      ink={overdue ? 'red' : 'text'}
+      style={styles.days}>
+      {useCountdown(due).text}
+    </Text>
+  );
+}
+
+export const ProcedureCard = memo(function ProcedureCard({
+  procedure,
+}: {
+  procedure: Procedure;
+}) {
+  const navigation = useNavigation();
+  const wording = useWording();
+  const today = useToday();
+  const overdue = isOverdue(procedure, today);
+  const {icon, tone} = CATEGORY_EMBLEMS[procedure.category];
+  const needsDate = isOpen(procedure) && !procedure.effectiveDueDate;
+  return (
+    <Card onPress={() => navigation.navigate('Detail', {id: procedure.id})}>
+      <RowContent
+        emblem={{icon, tone: overdue ? 'red' : tone}}
+        title={procedure.title}
+        details={[dateLine(procedure, today, wording)]}
+        trailing={
+          needsDate ? (
+            chevron
+          ) : (
+            <Stack style={styles.status}>
+              {isPending(procedure) && (
+                <DaysLeft due={procedure.effectiveDueDate} overdue={overdue} />
+              )}
+              <StatusChip procedure={procedure} />
+            </Stack>
+          )
+        }
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  status: {alignItems: 'flex-end', maxWidth: '34%'},
+  days: {textAlign: 'right'},
+});

@@ -1,0 +1,80 @@
+import {dayInJapan} from '../../domain/calendar/days';
+import type {HomeRecord} from '../../domain/household';
+import type {Restorable} from '../../domain/storage/backup';
+import type {ReadFailure} from '../../domain/storage/readVersioned';
+import type {SetAside} from '../../domain/storage/setAside';
+import {LIMITS} from '../../domain/validation/fields';
+import {useAppSelector, useWording} from '../../hooks/useStore';
+import {Card} from '../basics/Card';
+import {Notice} from '../basics/Notice';
+import {RowContent} from '../basics/Row';
+import {Text} from '../basics/Text';
+import {ConfirmSheet} from '../layout/ConfirmSheet';
+import {Sheet} from '../layout/Sheet';
+import {describeHome} from '../profile/describeHome';
+import {useReplaceRecord} from './useReplaceRecord';
+
+export function RefusalSheet(props: {failure: ReadFailure; onClose(): void}) {
+  const {t} = useWording();
+  const {problem, field} = props.failure;
+  return (
+    <Sheet title={t('restore.refused')} onClose={props.onClose}>
+      <Notice
+        tone="red"
+        icon="alert-circle"
+        text={t(`restore.problem.${problem}`, {...LIMITS, field})}
+      />
+      <Text>{t('restore.unchanged')}</Text>
+    </Sheet>
+  );
+}
+
+function RecordCard({title, record}: {title: string; record: HomeRecord}) {
+  const wording = useWording();
+  const {headline, below} = describeHome(record.profile, wording);
+  const counts = wording.t('restore.counts', {
+    procedures: Object.keys(record.procedures).length,
+    certificates: Object.keys(record.certificates).length,
+  });
+  return (
+    <Card>
+      <RowContent bold title={title} details={[headline, below, counts]} />
+    </Card>
+  );
+}
+
+interface RestoreProps {
+  source: Restorable;
+  batch?: SetAside;
+  onClose(): void;
+}
+
+export function RestoreSheet({source, batch, onClose}: RestoreProps) {
+  const {t, plainDay, comma} = useWording();
+  const current = useAppSelector(state => state.storage.household);
+  const {replace, overwriteSheet} = useReplaceRecord();
+  const {record, savedAt, lost} = source;
+  const date = plainDay(dayInJapan(Date.parse(savedAt)));
+  // Data that came back only in part stays set aside, for a later release to read.
+  const recovered = lost.length === 0 ? batch : undefined;
+  return (
+    <ConfirmSheet
+      title={t('restore.title')}
+      text={t(current ? 'restore.replaces' : 'restore.starts')}
+      confirmLabel={t('restore.confirm')}
+      harmless={!current}
+      onConfirm={() => replace(record, {recovered})}
+      onClose={onClose}>
+      <RecordCard title={t('restore.incoming', {date})} record={record} />
+      {current && <RecordCard title={t('restore.current')} record={current} />}
+      {lost.length > 0 && (
+        <Notice
+          text={t('restore.lost', {
+            parts: lost.map(part => t(`restore.part.${part}`)).join(comma),
+          })}
+        />
+      )}
+      {overwriteSheet}
+    </ConfirmSheet>
+  );
+}

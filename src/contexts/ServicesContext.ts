@@ -1,0 +1,12 @@
+import {createContext, useContext} from 'react';
+import type {Services} from '../services/Services';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices needs <App> above it');
+  }
+  return services;
+}

@@ -1,0 +1,27 @@
+import {useCallback} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import type {Entry} from '../domain/household';
+import {edits, type Edit} from '../store/edits';
+import {saveEdit} from '../store/saving';
+import {selectToday, selectWording, type HomeState} from '../store/selectors';
+import type {AppDispatch, RootState} from '../store/store';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** For screens inside the navigator, which is mounted only with a profile. */
+export const useHomeSelector = useSelector.withTypes<HomeState>();
+
+export const useWording = () => useAppSelector(selectWording);
+export const useToday = () => useAppSelector(selectToday);
+
+/** Resolves false if the edit was not saved. The user has then been told. */
+export function useSave() {
+  const dispatch = useAppDispatch();
+  return useCallback((edit: Edit) => dispatch(saveEdit(edit)), [dispatch]);
+}
+
+export function useSaveEntry(id: string) {
+  const save = useSave();
+  return (change: Partial<Entry>) => save(edits.changeEntries({[id]: change}));
+}
