@@ -1,0 +1,52 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, useColorScheme, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {FailureToast} from './components/layout/FailureToast';
+import {ServicesContext, useServices} from './contexts/ServicesContext';
+import {ThemeContext} from './contexts/ThemeContext';
+import {useAppSelector} from './hooks/useStore';
+import {Root} from './navigation/Root';
+import type {Services} from './services/Services';
+import {start} from './store/lifecycle';
+import {selectTheme} from './store/selectors';
+import {createStore} from './store/store';
+import {darkPalette, lightPalette} from './styles/colors';
+
+export function App({services}: {services: Services}) {
+  const [store] = useState(() => createStore(services));
+  useEffect(() => store.dispatch(start()), [store]);
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView style={styles.fill}>
+          <SafeAreaProvider>
+            <ThemedRoot />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </ServicesContext>
+  );
+}
+
+function ThemedRoot() {
+  const {system} = useServices();
+  const theme = useAppSelector(selectTheme);
+  const phoneTheme = useColorScheme();
+  useEffect(() => system.setTheme(theme), [system, theme]);
+  const dark = (theme === 'system' ? phoneTheme : theme) === 'dark';
+  const palette = dark ? darkPalette : lightPalette;
+  return (
+    <ThemeContext value={palette}>
+      <View style={[styles.fill, {backgroundColor: palette.header}]}>
+        <Root />
+        <FailureToast />
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

@@ -1,0 +1,36 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+import type {Category} from '../data/vocabulary';
+
+export type TabRoutes = {
+  Home: undefined;
+  Timeline: undefined;
+  Certificates: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Detail: {id: string};
+  /** With an id it edits that deadline; without, the rest prefill a new one. */
+  DeadlineForm: {
+    id?: string;
+    title?: string;
+    category?: Category;
+    hint?: string;
+  };
+  CatchUp: undefined;
+  Gift: undefined;
+  Subsidies: undefined;
+  AddProgramme: {id: string};
+  Year: {number: number};
+  Deduction: undefined;
+  EditProfile: undefined;
+  Reminders: undefined;
+  Rules: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<
+  StackRoutes,
+  Name
+>;

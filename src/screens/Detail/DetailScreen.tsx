@@ -1,0 +1,52 @@
+import {IconButton} from '../../components/basics/Button';
+import {Screen} from '../../components/layout/Screen';
+import {Footnote} from '../../components/layout/Section';
+import {useHomeSelector, useWording} from '../../hooks/useStore';
+import type {ScreenProps} from '../../navigation/routes';
+import {selectProcedure} from '../../store/selectors';
+import {DeadlineSummary} from './DeadlineSummary';
+import {DetailNotices} from './DetailNotices';
+import {FollowUps, Overlooked, Papers, SmallPrint} from './GuideSections';
+import {NoteSection} from './NoteSection';
+import {StatusActions} from './StatusActions';
+import {WhenAndWhere} from './WhenAndWhere';
+
+export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
+  const {id} = route.params;
+  const {t} = useWording();
+  const procedure = useHomeSelector(state => selectProcedure(state, id));
+  // A deleted deadline's screen lasts until it has slid away.
+  if (!procedure) {
+    return null;
+  }
+  const template = procedure.guideline?.template;
+  return (
+    <Screen
+      title={procedure.title}
+      trailing={
+        !template && (
+          <IconButton
+            icon="edit"
+            ink="onHeader"
+            label={t('custom.edit')}
+            onPress={() => navigation.navigate('DeadlineForm', {id})}
+          />
+        )
+      }
+      summary={<DeadlineSummary procedure={procedure} />}
+      footer={<StatusActions procedure={procedure} />}>
+      <DetailNotices procedure={procedure} />
+      <WhenAndWhere procedure={procedure} />
+      <Papers procedure={procedure} />
+      {template && (
+        <>
+          <Overlooked template={template} />
+          <FollowUps template={template} />
+        </>
+      )}
+      <NoteSection procedure={procedure} />
+      {template && <SmallPrint template={template} />}
+      <Footnote text={t('disclaimers.footer')} />
+    </Screen>
+  );
+}

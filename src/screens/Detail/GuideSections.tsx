@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {Bullet} from '../../components/basics/Bullet';
+import {Card, CardGroup} from '../../components/basics/Card';
+import {Disclosure} from '../../components/basics/Disclosure';
+import {Icon} from '../../components/basics/Icon';
+import {Row} from '../../components/basics/Row';
+import {Stack} from '../../components/basics/Stack';
+import {Section} from '../../components/layout/Section';
+import {PaperRow} from '../../components/procedures/PaperRow';
+import {SourceList} from '../../components/procedures/SourceList';
+import type {Template} from '../../data/types';
+import {fitted} from '../../domain/facts';
+import type {Procedure} from '../../domain/procedures/procedure';
+import {usePapers} from '../../hooks/usePapers';
+import {useHomeSelector, useWording} from '../../hooks/useStore';
+import {selectFacts} from '../../store/selectors';
+
+interface Props {
+  template: Template;
+}
+
+export function Papers({procedure}: {procedure: Procedure}) {
+  const {t} = useWording();
+  const {papers, progress} = usePapers(procedure);
+  return (
+    papers.length > 0 && (
+      <Section title={t('detail.bring')} badge={t('count.of', {...progress})}>
+        <CardGroup>
+          {papers.map(paper => (
+            <PaperRow
+              key={paper.key}
+              procedureId={procedure.id}
+              paper={paper}
+            />
+          ))}
+        </CardGroup>
+      </Section>
+    )
+  );
+}
+
+export function Overlooked({template}: Props) {
+  const {t, language} = useWording();
+  const points = fitted(template.overlooked, useHomeSelector(selectFacts));
+  return (
+    points.length > 0 && (
+      <Section title={t('detail.overlooked')}>
+        <Card>
+          <Stack gap="md">
+            {points.map(({text}) => (
+              <Bullet
+                key={text.en}
+                icon="alert-circle"
+                iconInk="amber"
+                text={text[language]}
+              />
+            ))}
+          </Stack>
+        </Card>
+      </Section>
+    )
+  );
+}
+
+export function FollowUps({template}: Props) {
+  const {t, language} = useWording();
+  const navigation = useNavigation();
+  const followUps = fitted(template.followUps, useHomeSelector(selectFacts));
+  return (
+    followUps.length > 0 && (
+      <Section title={t('detail.followUps')}>
+        <CardGroup>
+          {followUps.map(({title, hint, category}) => (
+            <Row
+              key={title.en}
+              title={title[language]}
+              leading={<Icon name="plus-circle" ink="accent" />}
+              onPress={() =>
+                navigation.navigate('DeadlineForm', {
+                  title: title[language],
+                  hint: hint[language],
+                  category,
+                })
+              }
+            />
+          ))}
+        </CardGroup>
+      </Section>
+    )
+  );
+}
+
+export function SmallPrint({template}: Props) {
+  const {t, language} = useWording();
+  return (
+    <CardGroup>
+      <Disclosure title={t('detail.ifLate')}>
+        {template.ifLate[language]}
+      </Disclosure>
+      <Disclosure title={t('detail.basis')}>
+        <SourceList sources={template.sources} />
+      </Disclosure>
+    </CardGroup>
+  );
+}

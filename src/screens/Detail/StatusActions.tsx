@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {Button} from '../../components/basics/Button';
+import {ButtonRow} from '../../components/basics/ButtonRow';
+import {ConfirmSheet} from '../../components/layout/ConfirmSheet';
+import type {Day} from '../../data/vocabulary';
+import type {Status} from '../../domain/household';
+import {isOpen, type Procedure} from '../../domain/procedures/procedure';
+import {useSaveEntry, useWording} from '../../hooks/useStore';
+import {SubmitSheet} from './SubmitSheet';
+
+// A custom gift item is a partner's declaration, or another year's.
+const declaresGift = ({templateKey, category}: Procedure) =>
+  templateKey === 'giftDeclaration' || (!templateKey && category === 'gift');
+
+export function StatusActions({procedure}: {procedure: Procedure}) {
+  const {t} = useWording();
+  const saveEntry = useSaveEntry(procedure.id);
+  const [asking, setAsking] = useState<Status | null>(null);
+  const close = () => setAsking(null);
+
+  async function setStatus(status: Status, submittedAt: Day | null = null) {
+    if (await saveEntry({status, submittedAt})) {
+      close();
+    }
+  }
+
+  if (!isOpen(procedure)) {
+    return (
+      <Button
+        variant="secondary"
+        icon="rotate-ccw"
+        label={t('detail.reopen')}
+        onPress={() => setStatus('open')}
+      />
+    );
+  }
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('status.notNeeded')}
+          onPress={() =>
+            declaresGift(procedure)
+              ? setAsking('notNeeded')
+              : setStatus('notNeeded')
+          }
+        />
+        <Button
+          label={t('detail.markSubmitted')}
+          onPress={() => setAsking('submitted')}
+        />
+      </ButtonRow>
+      {asking === 'submitted' && (
+        <SubmitSheet
+          onSubmit={day => setStatus('submitted', day)}
+          onClose={close}
+        />
+      )}
+      {asking === 'notNeeded' && (
+        <ConfirmSheet
+          title={t('gift.zeroTax')}
+          text={t('gift.zeroTaxWarning')}
+          confirmLabel={t('gift.notNeededAnyway')}
+          onConfirm={() => setStatus('notNeeded')}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Bullet} from '../../components/basics/Bullet';
+import {Button} from '../../components/basics/Button';
+import {Card} from '../../components/basics/Card';
+import {RowContent} from '../../components/basics/Row';
+import {Text} from '../../components/basics/Text';
+import {Section} from '../../components/layout/Section';
+import {CATEGORY_EMBLEMS} from '../../components/procedures/emblems';
+import {prefectureOf} from '../../domain/home';
+import {
+  isPending,
+  needsDate,
+  type Procedure,
+} from '../../domain/procedures/procedure';
+import {useHomeSelector, useWording} from '../../hooks/useStore';
+import {selectProfile} from '../../store/selectors';
+import {space} from '../../styles/metrics';
+import {EditDateSheet} from './EditDateSheet';
+
+function DateFacts({procedure}: {procedure: Procedure}) {
+  const {t, language, plainDay, comma} = useWording();
+  const profile = useHomeSelector(selectProfile);
+  const prefecture = prefectureOf(profile.prefectureCode);
+  const {guideline, templateKey, reminderOffsets} = procedure;
+  const offsets = [...reminderOffsets]
+    .sort((a, b) => b - a)
+    .map(count => t('custom.offset', {count}))
+    .join(comma);
+  return (
+    <>
+      {templateKey === 'acquisitionTax' && prefecture?.source && (
+        <Bullet
+          icon="info"
+          ink="muted"
+          text={t(
+            prefecture.source.official
+              ? 'detail.prefectureDays'
+              : 'detail.prefectureDaysSecondHand',
+            {prefecture: prefecture.name[language], days: prefecture.days},
+          )}
+        />
+      )}
+      {guideline?.refundLimit !== undefined && (
+        <Bullet
+          icon="info"
+          ink="muted"
+          text={t('detail.refundLimit', {
+            date: plainDay(guideline.refundLimit),
+          })}
+        />
+      )}
+      {isPending(procedure) && profile.notificationsOn && (
+        <Bullet
+          icon={offsets ? 'bell' : 'bell-off'}
+          ink="muted"
+          text={
+            offsets ? t('detail.reminders', {offsets}) : t('custom.noReminders')
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function WhenAndWhere({procedure}: {procedure: Procedure}) {
+  const {t, language, counterName} = useWording();
+  const navigation = useNavigation();
+  const [editing, setEditing] = useState(false);
+  const {category, guideline, templateKey} = procedure;
+  const template = guideline?.template;
+  const choosesProgramme = templateKey === 'subsidy';
+  const wantsDate = needsDate(procedure) && !choosesProgramme;
+  const openPath = (screen: 'Gift' | 'Subsidies') =>
+    navigation.navigate(screen, undefined, {pop: true});
+
+  return (
+    <Section title={t('detail.whenAndWhere')}>
+      <Card>
+        <RowContent
+          emblem={CATEGORY_EMBLEMS[category]}
+          title={template?.office[language] ?? procedure.title}
+          details={
+            template
+              ? [counterName(template.office), template.form]
+              : [t(`category.${category}`)]
+          }
+        />
+        {template && <Text>{template.whenAndWhere[language]}</Text>}
+        <DateFacts procedure={procedure} />
+        <View style={!wantsDate && styles.links}>
+          {template && category === 'subsidy' && (
+            <Button
+              variant={choosesProgramme ? 'primary' : 'link'}
+              icon="award"
+              label={t(
+                choosesProgramme ? 'subsidies.choose' : 'subsidies.open',
+              )}
+              onPress={() => openPath('Subsidies')}
+            />
+          )}
+          {template && category === 'gift' && (
+            <Button
+              variant="link"
+              icon="gift"
+              label={t('gift.open')}
+              onPress={() => openPath('Gift')}
+            />
+          )}
+          <Button
+            variant={wantsDate ? 'primary' : 'link'}
+            icon="edit-2"
+            label={t('editDate.title')}
+            onPress={() => setEditing(true)}
+          />
+        </View>
+      </Card>
+      {editing && (
+        <EditDateSheet
+          procedure={procedure}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {marginBottom: -space.sm},
+});

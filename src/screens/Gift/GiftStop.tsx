@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/basics/Card';
+import {Chip} from '../../components/basics/Chip';
+import {Icon} from '../../components/basics/Icon';
+import {chevron, RowContent} from '../../components/basics/Row';
+import {Inline, Stack} from '../../components/basics/Stack';
+import {Touchable} from '../../components/basics/Touchable';
+import {RailStop} from '../../components/layout/RailStop';
+import {PaperRow} from '../../components/procedures/PaperRow';
+import type {GiftPath, GiftStep} from '../../domain/giftPath';
+import {usePapers} from '../../hooks/usePapers';
+import {useHomeSelector, useToday, useWording} from '../../hooks/useStore';
+import {selectProfile} from '../../store/selectors';
+import {space} from '../../styles/metrics';
+import {stepChip, stepLines} from './describeStep';
+import {MovedInQuestion} from './MovedInQuestion';
+
+interface Props {
+  path: GiftPath;
+  step: GiftStep;
+  number: number;
+}
+
+export function GiftStop({path, step, number}: Props) {
+  const wording = useWording();
+  const navigation = useNavigation();
+  const today = useToday();
+  const profile = useHomeSelector(selectProfile);
+  const {papers} = usePapers(path.declaration);
+  const [expanded, setExpanded] = useState(false);
+  const {name, state, procedure} = step;
+  const current = step === path.current;
+  const listsPapers = name === 'papers';
+  const markers = {
+    done: 'done',
+    atRisk: 'risk',
+    onCourse: current ? 'current' : 'ahead',
+  } as const;
+
+  function open() {
+    if (listsPapers) {
+      setExpanded(!expanded);
+    } else if (procedure) {
+      navigation.navigate('Detail', {id: procedure.id});
+    } else {
+      navigation.navigate('EditProfile');
+    }
+  }
+
+  return (
+    <RailStop
+      label={String(number)}
+      state={markers[state]}
+      last={number === path.steps.length}>
+      <Card highlighted={current}>
+        <Touchable
+          aria-expanded={listsPapers ? expanded : undefined}
+          onPress={open}
+          style={styles.summary}>
+          <RowContent
+            bold={current}
+            title={wording.t(`gift.step.${name}`)}
+            details={stepLines(step, profile, today, wording)}
+            trailing={
+              listsPapers ? (
+                <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
+              ) : (
+                chevron
+              )
+            }
+          />
+          <Inline>
+            <Chip {...stepChip(step, path, today, wording)} />
+          </Inline>
+        </Touchable>
+        {expanded && (
+          <Stack>
+            {papers.map(paper => (
+              <PaperRow
+                key={paper.key}
+                procedureId={path.declaration.id}
+                paper={paper}
+              />
+            ))}
+          </Stack>
+        )}
+        {name === 'moveIn' && path.asksMovedIn && procedure && (
+          <MovedInQuestion procedureId={procedure.id} />
+        )}
+      </Card>
+    </RailStop>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: space.sm},
+});

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {Text} from '../../components/basics/Text';
+import {Screen} from '../../components/layout/Screen';
+import {HeadlineCard} from '../../components/layout/SummaryCard';
+import {deductionFor} from '../../domain/deduction';
+import {firstYearOf, hasLoan, lastYearOf} from '../../domain/home';
+import {useHomeSelector, useWording} from '../../hooks/useStore';
+import {selectProfile, selectTimeline} from '../../store/selectors';
+import {YearStop} from './YearStop';
+
+export function TimelineScreen() {
+  const {t} = useWording();
+  const navigation = useNavigation();
+  const profile = useHomeSelector(selectProfile);
+  const timeline = useHomeSelector(selectTimeline);
+  const years = deductionFor(profile)?.years;
+  return (
+    <Screen
+      tab
+      title={t('tabs.Timeline')}
+      trailing={
+        <Text size="small" ink="onHeader">
+          {t('format.yearRange', {
+            from: firstYearOf(profile),
+            to: lastYearOf(profile),
+          })}
+        </Text>
+      }
+      summary={
+        <HeadlineCard
+          headline={
+            years ? t('timeline.deduction', {years}) : t('deduction.title')
+          }
+          below={t(
+            hasLoan(profile) ? 'deduction.estimate' : 'deduction.noLoan.title',
+          )}
+          onPress={() => navigation.navigate('Deduction')}
+        />
+      }>
+      <View>
+        {timeline.map(year => (
+          <YearStop
+            key={year.number}
+            year={year}
+            last={year.number === timeline.length}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
