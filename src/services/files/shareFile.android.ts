@@ -1,0 +1,8 @@
+import Share from 'react-native-share';
+import type {ShareFile} from './shareFile';
+
+// React Native's own Share drops the file on Android.
+export const shareFile: ShareFile = async (url, type) => {
+  const {success} = await Share.open({url, type, failOnCancel: false});
+  return success;
+};
