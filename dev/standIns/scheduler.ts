@@ -6,7 +6,7 @@ import {createSignal} from './signal';
 const PENDING_LIMIT = 50;
 const CANCEL_TURNS = 20;
 
-export interface StandInScheduler extends Scheduler {
+interface StandInScheduler extends Scheduler {
   /** Soonest first. */
   pending: readonly Notice[];
   /** Everything that was ever shown, oldest first. */

@@ -2,7 +2,7 @@ import {createLinkInbox} from '../../src/services/linkInbox';
 import type {System} from '../../src/services/system/System';
 import {createSignal} from './signal';
 
-export interface StandInSystem extends System {
+interface StandInSystem extends System {
   theme: Parameters<System['setTheme']>[0];
   openedUrls: readonly string[];
   settingsOpened: number;

@@ -2,7 +2,7 @@ import type {WidgetSnapshot} from '../../src/domain/widgetSnapshot';
 import type {Widget} from '../../src/services/widget/Widget';
 import {createSignal} from './signal';
 
-export interface StandInWidget extends Widget {
+interface StandInWidget extends Widget {
   snapshot: WidgetSnapshot | null;
   onChange(listener: () => void): () => void;
 }
