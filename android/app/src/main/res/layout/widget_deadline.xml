@@ -61,5 +61,6 @@
         android:id="@+id/widget_due"
         style="@style/WidgetText"
         android:layout_marginTop="2dp"
+        android:maxLines="2"
         android:text="@string/widget_preview_due" />
 </LinearLayout>
