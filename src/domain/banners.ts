@@ -1,5 +1,5 @@
 import type {Day} from '../data/vocabulary';
-import {dayInJapan, plusMonths} from './calendar/days';
+import {dayInJapan, plusYears} from './calendar/days';
 import type {Household} from './household';
 import {isOverdue, type Procedure} from './procedures/procedure';
 
@@ -35,8 +35,7 @@ export function bannerFor(
     return 'appPausing';
   }
   const backupIsDue =
-    !prompts.backupHandledOn ||
-    plusMonths(prompts.backupHandledOn, 12) <= today;
+    !prompts.backupHandledOn || plusYears(prompts.backupHandledOn, 1) <= today;
   return backupIsDue && procedures.some(({status}) => status === 'submitted')
     ? 'backup'
     : null;

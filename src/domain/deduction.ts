@@ -52,6 +52,15 @@ export function deductionFor(home: HomeFacts): Deduction | null {
     : {years, loanLimitManYen, familyAddOnManYen: 0};
 }
 
+/** Why there are no figures to show, or null if there are. */
+export function deductionGapOf(home: HomeFacts) {
+  const deduction = deductionFor(home);
+  if (!deduction) {
+    return hasLoan(home) ? 'notCovered' : 'noLoan';
+  }
+  return deduction.years === 0 ? 'none' : null;
+}
+
 /** The day of an early repayment that ends the deduction. */
 export const endingRepaymentOf = (profile: Profile) =>
   hasLoan(profile) && profile.under10Years ? profile.earlyRepaymentDate : null;

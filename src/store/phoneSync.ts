@@ -78,7 +78,8 @@ export function createPhoneSync(services: Services) {
         // A stale widget must not cost a reminder; the next change retries it.
         await updateWidget(services, state).catch(() => undefined);
 
-        const plan = planFor(state, services.clock.now());
+        const at = services.clock.now();
+        const plan = planFor(state, at);
         const {reminders, reminderHealth} = state.session;
         // A note saves as the app closes, when a rebuild could be cut off
         // halfway. So an edit that changes no reminder leaves them be.
@@ -93,7 +94,7 @@ export function createPhoneSync(services: Services) {
         const health = await reschedule(services, plan, title).catch(
           () => 'failed' as const,
         );
-        dispatch(remindersRebuilt({health, plan}));
+        dispatch(remindersRebuilt({health, plan, at}));
       }),
   });
 

@@ -11,6 +11,7 @@ import {
   setAside,
   type SetAside,
 } from '../domain/storage/setAside';
+import {isStorable} from '../domain/storage/storable';
 import {LIMITS} from '../domain/validation/fields';
 import type {ErrorKey} from '../i18n/wording';
 import {applyEdit, type Edit} from './edits';
@@ -43,6 +44,7 @@ const withReminderLog = (state: HomeState, now: number) => ({
     selectHousehold(state),
     selectProcedures(state),
     now,
+    state.session.blockedUntil,
   ),
 });
 
@@ -77,6 +79,10 @@ export const saveEdit =
       const next = applyEdit(withReminderLog(state, clock.now()), edit);
       if (countCustom(next) > LIMITS.customDeadlines) {
         dispatch(failed('tooManyDeadlines'));
+        return false;
+      }
+      if (!isStorable(next, selectHousehold(state))) {
+        dispatch(failed('saveFailed'));
         return false;
       }
       return dispatch(

@@ -15,6 +15,8 @@ interface SessionState extends Surroundings {
   /** Chosen on Onboarding, before there is a profile to hold it. */
   onboardingLanguage: Language | 'system';
   reminderHealth: ReminderHealth;
+  /** Up to this instant, the phone is known to have blocked reminders. */
+  blockedUntil: number;
   reminders: Reminder[];
   /** A link that waits for the data and the navigator to be ready. */
   pendingLink: string | null;
@@ -27,6 +29,7 @@ const initialState: SessionState = {
   phoneLanguage: 'ja',
   onboardingLanguage: 'system',
   reminderHealth: 'working',
+  blockedUntil: 0,
   reminders: [],
   pendingLink: null,
   failure: null,
@@ -47,8 +50,13 @@ export const sessionSlice = createSlice({
     },
     remindersRebuilt(
       state,
-      {payload}: PayloadAction<{health: ReminderHealth; plan: Reminder[]}>,
+      {
+        payload,
+      }: PayloadAction<{health: ReminderHealth; plan: Reminder[]; at: number}>,
     ) {
+      if (state.reminderHealth === 'blocked') {
+        state.blockedUntil = payload.at;
+      }
       state.reminderHealth = payload.health;
       state.reminders = payload.plan;
     },

@@ -1,4 +1,5 @@
 import {addMonths} from 'date-fns/addMonths';
+import {addYears} from 'date-fns/addYears';
 import {formatISO} from 'date-fns/formatISO';
 import {isLastDayOfMonth} from 'date-fns/isLastDayOfMonth';
 import {isValid} from 'date-fns/isValid';
@@ -26,14 +27,18 @@ export const plusDays = (day: Day, count: number) =>
 export const daysBetween = (from: Day, to: Day) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+const localDay = (date: Date): Day => formatISO(date, {representation: 'date'});
+
 /** Counts as the Civil Code does: from a month's last day to a last day. */
 export function plusMonths(day: Day, count: number): Day {
   const start = parseISO(day);
   const end = addMonths(start, count);
-  return formatISO(isLastDayOfMonth(start) ? lastDayOfMonth(end) : end, {
-    representation: 'date',
-  });
+  return localDay(isLastDayOfMonth(start) ? lastDayOfMonth(end) : end);
 }
+
+/** The same day in another year, as a policy or an employer counts it. */
+export const plusYears = (day: Day, count: number) =>
+  localDay(addYears(parseISO(day), count));
 
 export const isWeekend = (day: Day) => new Date(day).getUTCDay() % 6 === 0;
 

@@ -1,6 +1,6 @@
 import {rules} from '../../data/rules';
 import type {Day} from '../../data/vocabulary';
-import {inYear, isDay, plusDays, plusMonths, yearOf} from '../calendar/days';
+import {inYear, isDay, plusDays, plusYears, yearOf} from '../calendar/days';
 import {closureOn} from '../calendar/shifting';
 import {ownDate} from '../household';
 import {isOpen, type Procedure} from './procedure';
@@ -14,7 +14,7 @@ export const acquisitionTaxChoices = (handoverDate: Day) =>
 export const insuranceChoices = (handoverDate: Day) =>
   rules.periods.insurance.termYears.map(count => ({
     count,
-    date: plusMonths(handoverDate, count * 12),
+    date: plusYears(handoverDate, count),
   }));
 
 const yearEndYearOf = ({templateKey, guideline}: Procedure) =>
@@ -36,7 +36,7 @@ export function sameDayInLaterYears(
   return Object.fromEntries(
     procedures.filter(isOpen).flatMap(procedure => {
       const yearsLater = (yearEndYearOf(procedure) ?? 0) - fromYear;
-      const carried = yearsLater > 0 && plusMonths(date, yearsLater * 12);
+      const carried = yearsLater > 0 && plusYears(date, yearsLater);
       return carried && isDay(carried)
         ? [[procedure.id, ownDate(carried)]]
         : [];

@@ -23,13 +23,30 @@ const FISCAL_YEAR_END = '03-31';
 export const pendingByDate = (procedures: Procedure[]) =>
   procedures.filter(isPending).sort(byDate);
 
-export function groupPending(pending: DatedProcedure[], today: Day) {
+/** Returns a function that names a day's group, or null if it is too far off. */
+export function groupFinder(today: Day) {
   const month = today.slice(0, 7);
   const threeMonthsEnd = plusDays(today, THREE_MONTHS_DAYS);
   const fiscalYearEnd = inYear(
     yearOf(today) + (monthDayOf(today) > FISCAL_YEAR_END ? 1 : 0),
     FISCAL_YEAR_END,
   );
+  return (day: Day): GroupName | null => {
+    if (day < today) {
+      return 'overdue';
+    }
+    if (day.startsWith(month)) {
+      return 'thisMonth';
+    }
+    if (day <= threeMonthsEnd) {
+      return 'within3Months';
+    }
+    return day <= fiscalYearEnd ? 'thisFiscalYear' : null;
+  };
+}
+
+export function groupPending(pending: DatedProcedure[], today: Day) {
+  const groupOf = groupFinder(today);
   const groups: Record<GroupName, DatedProcedure[]> = {
     overdue: [],
     thisMonth: [],
@@ -37,15 +54,9 @@ export function groupPending(pending: DatedProcedure[], today: Day) {
     thisFiscalYear: [],
   };
   for (const procedure of pending) {
-    const day = procedure.effectiveDueDate;
-    if (day < today) {
-      groups.overdue.push(procedure);
-    } else if (day.startsWith(month)) {
-      groups.thisMonth.push(procedure);
-    } else if (day <= threeMonthsEnd) {
-      groups.within3Months.push(procedure);
-    } else if (day <= fiscalYearEnd) {
-      groups.thisFiscalYear.push(procedure);
+    const name = groupOf(procedure.effectiveDueDate);
+    if (name) {
+      groups[name].push(procedure);
     }
   }
   return groups;

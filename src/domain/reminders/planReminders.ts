@@ -59,19 +59,21 @@ export function planReminders(
 
 /**
  * The log to store with an edit. What was last saved is what was scheduled, so
- * a reminder of its that came due since then has been sent.
+ * a reminder of its that came due since then has been sent, unless the phone
+ * was blocking reminders at the time.
  */
 export function advanceReminderLog(
   saved: Household,
   procedures: Procedure[],
   now: number,
+  blockedUntil = 0,
 ): ReminderLog {
   const {savedAt, remindedOn} = saved.reminderLog;
   const today = dayInJapan(now);
   const dueAt = instantInJapan(today, saved.profile.notifyTime);
   const sent =
     saved.profile.notificationsOn &&
-    savedAt < dueAt &&
+    Math.max(savedAt, blockedUntil) < dueAt &&
     dueAt <= now &&
     collectReminderDays(saved, procedures).has(today);
   return {savedAt: now, remindedOn: sent ? today : remindedOn};

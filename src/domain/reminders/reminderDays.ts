@@ -1,11 +1,5 @@
 import type {Day} from '../../data/vocabulary';
-import {
-  daysBetween,
-  inYear,
-  plusDays,
-  yearOf,
-  yearsFrom,
-} from '../calendar/days';
+import {inYear, plusDays, yearOf, yearsFrom} from '../calendar/days';
 import {endingRepaymentOf} from '../deduction';
 import {lastYearOf} from '../home';
 import {
@@ -53,21 +47,21 @@ export function collectReminderDays(
   };
 
   for (const procedure of procedures.filter(isPending)) {
+    // An override can put two of an item's reminders on one day. The first wins.
     const countDown = (about: Mention['about'], to: Day, offsets: number[]) => {
       for (const daysLeft of offsets) {
-        on(plusDays(to, -daysLeft)).mentions.push({procedure, about, daysLeft});
+        const {mentions} = on(plusDays(to, -daysLeft));
+        if (mentions.at(-1)?.procedure !== procedure) {
+          mentions.push({procedure, about, daysLeft});
+        }
       }
     };
     const {effectiveDueDate: due, reminderOffsets, guideline} = procedure;
     countDown('deadline', due, reminderOffsets);
-    if (guideline?.opensOn) {
-      const daysOpen = daysBetween(guideline.opensOn, due);
-      // An override can fall before the opening, or already remind on it.
-      if (daysOpen > 0 && !reminderOffsets.includes(daysOpen)) {
-        countDown('opening', guideline.opensOn, [0]);
-      }
+    if (guideline?.opensOn && guideline.opensOn < due) {
+      countDown('opening', guideline.opensOn, [0]);
     }
-    if (guideline?.refundLimit && guideline.refundLimit !== due) {
+    if (guideline?.refundLimit) {
       countDown('refundLimit', guideline.refundLimit, REFUND_LIMIT_OFFSETS);
     }
   }

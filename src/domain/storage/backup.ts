@@ -5,6 +5,7 @@ import {parseJson, readVersioned, type Reading} from './readVersioned';
 import {FORMAT, RECORD_PARTS, recordFields, timestamp} from './schema';
 
 const APP = 'sumizumi';
+const OPENING = `{"app":"${APP}"`;
 
 export const MAX_BACKUP_BYTES = LIMITS.backupMegabytes * 1024 * 1024;
 
@@ -35,7 +36,9 @@ export function readBackup(text: string): Reading<Restorable> {
   const json = text.trim();
   const parsed = parseJson(json);
   if (parsed === undefined) {
-    const looksCutOff = json === '' || json.includes(`"${APP}"`);
+    const looksCutOff = OPENING.startsWith(
+      json.replace(/\s/g, '').slice(0, OPENING.length),
+    );
     return {problem: looksCutOff ? 'truncated' : 'foreign'};
   }
   const {app, format} = Object(parsed);

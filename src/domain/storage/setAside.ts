@@ -1,8 +1,14 @@
 import type {StoredValues} from '../../services/repository/Repository';
 import type {HomeRecord} from '../household';
 import type {Restorable} from './backup';
-import {parseJson, readVersioned, type Reading} from './readVersioned';
-import {RECORD_PARTS, recordFields} from './schema';
+import {
+  parseJson,
+  readVersioned,
+  type ReadFailure,
+  type Reading,
+} from './readVersioned';
+import {FORMAT, RECORD_PARTS, recordFields} from './schema';
+import {soundMembers} from './storable';
 
 // Batch 2 keeps the unreadable `profile` under `setAside.2.profile`, byte for
 // byte, and notes when under `setAside.2`. Recovery blanks that note.
@@ -35,26 +41,36 @@ export function setAside(values: StoredValues, now: number): StoredValues {
     : {};
 }
 
-/** Reads each collection that can be read. The rest stay as in `current`. */
+/** Reads all that can be read. What cannot stays as in `current`. */
 export function readSetAside(
   values: StoredValues,
   {key, savedAt}: SetAside,
   current: HomeRecord,
 ): Reading<Restorable> {
-  const format = parseJson(values[`${key}.format`]);
-  const record = {...current};
+  // With the number itself unreadable, the checks below still stand guard.
+  const format = parseJson(values[`${key}.format`]) ?? FORMAT;
+  const found: Partial<HomeRecord> = {};
   const lost: Restorable['lost'] = [];
+  let failure: ReadFailure | undefined;
   for (const name of RECORD_PARTS) {
+    const stored = parseJson(values[`${key}.${name}`]);
     const part = readVersioned<Partial<HomeRecord>>(
       format,
-      {[name]: parseJson(values[`${key}.${name}`])},
+      {[name]: stored},
       {[name]: recordFields[name]},
     );
     if ('value' in part) {
-      Object.assign(record, part.value);
-    } else if (lost.push(name) === RECORD_PARTS.length) {
-      return part;
+      Object.assign(found, part.value);
+      continue;
+    }
+    failure = part;
+    lost.push(name);
+    const members = format === FORMAT ? soundMembers(name, stored) : {};
+    if (Object.keys(members).length > 0) {
+      Object.assign(found, {[name]: {...current[name], ...members}});
     }
   }
-  return {value: {record, savedAt, lost}};
+  return failure && Object.keys(found).length === 0
+    ? failure
+    : {value: {record: {...current, ...found}, savedAt, lost}};
 }

@@ -1,6 +1,6 @@
 import {array, boolean, number, object, string} from 'yup';
 import {CATEGORIES, type Day} from '../../data/vocabulary';
-import {isDay, plusMonths, yearOf, yearsFrom} from '../calendar/days';
+import {isDay, plusYears, yearOf, yearsFrom} from '../calendar/days';
 import {dayField, noteField, problem, titleField, todayOf} from './fields';
 
 export const FIRST_GIFT_YEAR = 2020;
@@ -13,13 +13,13 @@ const occupancyField = dayField
   .test('earliest', problem('occupancyTooEarly'), (day, {parent}) => {
     const handover: Day | null = parent.handoverDate;
     return (
-      !day || !handover || !isDay(handover) || day >= plusMonths(handover, -12)
+      !day || !handover || !isDay(handover) || day >= plusYears(handover, -1)
     );
   })
   .test(
     'latest',
     problem('occupancyTooLate'),
-    (day, context) => !day || day <= plusMonths(todayOf(context), 12),
+    (day, context) => !day || day <= plusYears(todayOf(context), 1),
   );
 
 const completionField = dayField.test(
