@@ -1,4 +1,5 @@
 import {createRoot} from 'react-dom/client';
+import {enableScreens} from 'react-native-screens';
 import iconUrl from '../assets/icon.svg';
 import {encodeHousehold} from '../src/domain/storage/encode';
 import type {Services} from '../src/services/Services';
@@ -25,6 +26,8 @@ async function install(sample: SampleChoice, {repository, clock}: Services) {
   writeAddress('sample', null);
 }
 
+// On by default on phones. Without it, hidden tabs stay reachable by keyboard.
+enableScreens();
 declarePalette();
 document.getElementById('icon')?.setAttribute('href', iconUrl);
 const root = createRoot(document.getElementById('root') as HTMLElement);

@@ -1,3 +1,4 @@
+import {dayInJapan} from '../src/domain/calendar/days';
 import {
   BLANK_ENTRY,
   createHousehold,
@@ -27,6 +28,7 @@ const SAMPLES = {
     },
     programmes: ['miraiEco2026New'],
     procedures: {
+      'subsidy-miraiEco2026New-application': submitted('2026-08-20'),
       'subsidy-miraiEco2026New-completionReport': entry({
         userOverrideDate: '2027-07-31',
         unconfirmed: true,
@@ -92,6 +94,10 @@ export function sampleHousehold(name: SampleName, now: number): Household {
   return {
     ...household,
     ...rest,
-    prompts: {...household.prompts, permissionAsked: true},
+    prompts: {
+      ...household.prompts,
+      permissionAsked: true,
+      backupHandledOn: rest.procedures ? dayInJapan(now) : null,
+    },
   };
 }

@@ -8,6 +8,7 @@ export const en = {
     year: '{{year}} ({{era}})',
     yearRange: '{{from}} – {{to}}',
     taxYearSuffix: ' {{year}} ({{era}})',
+    range: '{{from}} – {{to}}',
     colon: ': ',
     comma: ', ',
     dot: ' · ',
@@ -350,11 +351,13 @@ export const en = {
     titleExample: 'For example: City solar grant',
     date: 'Date',
     kind: 'Kind',
+    farOff: 'This is beyond Home’s lists, so look for it on the Timeline.',
+    overridden: 'You set this date in place of {{date}}, so it is not shifted.',
     kindHelp:
       'Tax, address and registration deadlines move to the next business day when offices are closed.',
     shiftsTo: 'Offices are closed that day, so the deadline becomes {{date}}.',
     reminders: 'Reminders',
-    offset_zero: 'on the day',
+    offset_zero: 'On the day',
     offset_one: '{{count}} day before',
     offset_other: '{{count}} days before',
     noReminders: 'You will get no reminder for this deadline.',
@@ -433,7 +436,7 @@ export const en = {
     noAddOn: 'There is no family add-on for this kind of home and year.',
     none: {
       title: 'No deduction is expected',
-      text: 'A new home needs a high enough energy category, or an early permit. Ask your builder or seller for the energy-saving certificate, then edit your profile.',
+      text: 'A new home needs a high enough energy category, or an early permit, so no yearly claims are listed. Ask your builder or seller for the energy-saving certificate, then set the category in your profile.',
     },
     notCovered: {
       title: '{{year}} is not covered',
@@ -516,6 +519,7 @@ export const en = {
     noneChosen: 'You have no subsidy',
     why: 'A missed report can cancel a grant, even one already paid. Your builder or seller knows which ones you have.',
     add: 'Add a programme',
+    next: 'Next: {{title}}, {{date}}',
     addThis: 'Add this programme',
     closes: 'Applications close by {{date}}',
     closed: 'Applications closed {{date}}',
@@ -540,7 +544,7 @@ export const en = {
   },
   offer: {
     building: 'Type of building',
-    detached: 'Detached house',
+    detached: 'Detached',
     lowRise: 'Up to 10 floors',
     highRise: '11 floors or more',
     countedHelp: 'The deadline is counted from this day.',
@@ -649,7 +653,7 @@ export const en = {
     current: 'On this phone now, to be replaced',
     counts:
       'Recorded: procedures {{procedures}}, certificates {{certificates}}',
-    lost: 'These parts could not be read, and stay as they are now: {{parts}}.',
+    lost: 'These parts could not be read in full, so what is on this phone now fills the gaps: {{parts}}.',
     confirm: 'Restore',
     refused: 'Could not restore',
     unchanged: 'Nothing on this phone was changed.',

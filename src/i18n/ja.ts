@@ -22,6 +22,7 @@ export const ja: Texts<typeof en> = {
     year: '{{year}}年（{{era}}）',
     yearRange: '{{from}}年〜{{to}}年',
     taxYearSuffix: ' {{year}}年（{{era}}）分',
+    range: '{{from}}〜{{to}}',
     colon: '：',
     comma: '、',
     dot: '・',
@@ -56,8 +57,8 @@ export const ja: Texts<typeof en> = {
     left: 'あと{{count}}日',
     overdue: '{{count}}日超過',
     of: '{{done}}/{{total}}',
-    steps: '{{total}}項目のうち{{done}}項目が完了',
-    closed: '{{total}}件のうち{{done}}件が完了',
+    steps: '{{total}}項目中{{done}}項目が完了',
+    closed: '{{total}}件中{{done}}件が完了',
   },
   status: {
     open: '未完了',
@@ -116,7 +117,7 @@ export const ja: Texts<typeof en> = {
     house: {
       title: '住宅の種類',
       question: 'どんなお住まいですか',
-      why: '種類によって必要な手続きが変わります。\n住所や金額は入力しません。',
+      why: '種類によって手続きが変わります。\n住所や金額は入力しません。',
     },
     dates: {
       title: '日付と場所',
@@ -131,7 +132,7 @@ export const ja: Texts<typeof en> = {
     loan: {
       title: '住宅ローン',
       question: '住宅ローンはありますか',
-      why: '毎年の住宅ローン控除の手続きが決まります。',
+      why: '毎年の控除の手続きが決まります。',
     },
     gift: {
       title: '住宅資金の贈与',
@@ -177,8 +178,8 @@ export const ja: Texts<typeof en> = {
   },
   loanClaim: {
     employer: {
-      label: 'ある（会社員・公務員など）',
-      detail: '2年目からは勤務先で年末調整',
+      label: 'ある（会社員など）',
+      detail: '2年目からは年末調整',
     },
     selfFiled: {
       label: 'ある（自営業など）',
@@ -293,7 +294,7 @@ export const ja: Texts<typeof en> = {
       action: 'アプリ情報を開く',
     },
     backup: {
-      title: '記録の控えを保存しましょう',
+      title: '記録の控えを残す',
       text: 'バックアップがあれば、機種変更をしても記録を引き継げます。',
       action: 'バックアップを保存',
     },
@@ -352,6 +353,8 @@ export const ja: Texts<typeof en> = {
     titleExample: '例：市の太陽光補助金',
     date: '日付',
     kind: '種類',
+    farOff: 'まだ先の日付のため、ホームの一覧ではなく年表に表示されます。',
+    overridden: '{{date}}に代えて入力した日付です。休日でも繰り下げません。',
     kindHelp:
       '税金、住所の届出、登記の期限は、休日に当たると次の開庁日に繰り下がります。',
     shiftsTo: '休日に当たるため、期限は{{date}}になります。',
@@ -429,7 +432,7 @@ export const ja: Texts<typeof en> = {
     noAddOn: 'この住宅と入居年には、子育て世帯などの上乗せはありません。',
     none: {
       title: '控除の対象外と見込まれます',
-      text: '新築住宅には省エネ性能や建築確認の時期の条件があります。建築会社や売主に省エネ性能の証明書を確認し、住まいの情報を見直してください。',
+      text: '新築住宅には省エネ性能や建築確認の時期の条件があるため、2年目以降の手続きは表示しません。建築会社や売主に証明書を確認し、「住宅の性能」を選び直してください。',
     },
     notCovered: {
       title: '{{year}}年の入居には未対応です',
@@ -508,6 +511,7 @@ export const ja: Texts<typeof en> = {
     noneChosen: '利用する制度はありません',
     why: '報告を忘れると、受け取った補助金でも取り消されることがあります。利用している制度は、建築会社や売主に確認できます。',
     add: '制度を追加',
+    next: '次は{{date}}「{{title}}」',
     addThis: 'この制度を追加する',
     closes: '申請は{{date}}まで',
     closed: '申請は{{date}}で終了',
@@ -547,7 +551,7 @@ export const ja: Texts<typeof en> = {
   },
   certificates: {
     purpose: 'どこにしまったかを記録します',
-    progress: '{{total}}種類のうち{{done}}種類を保管',
+    progress: '{{total}}種類中{{done}}種類を保管',
     stored: '{{name}}：保管済み',
     location: '{{name}}：保管場所',
     locationExample: '保管場所（例：書斎の引き出し）',
@@ -636,7 +640,7 @@ export const ja: Texts<typeof en> = {
     incoming: '{{date}}に保存した記録',
     current: '今の記録（置き換わります）',
     counts: '手続き{{procedures}}件、書類{{certificates}}件の記録',
-    lost: '次の部分は読み取れないため、今の内容のままになります：{{parts}}',
+    lost: '次の項目には読み取れない部分があり、その部分は今の内容のままになります：{{parts}}',
     confirm: '復元する',
     refused: '復元できませんでした',
     unchanged: 'この端末の記録は変わっていません。',

@@ -10,6 +10,8 @@ import {Touchable} from '../basics/Touchable';
 import {Field, type FieldProps} from './Field';
 import {Tick} from './Toggles';
 
+const GAP_PERCENT = 2.2;
+
 interface Props<Value> extends FieldProps {
   options: {value: Value; label: string; detail?: string; emblem?: Emblem}[];
   value: Value | null;
@@ -20,16 +22,22 @@ interface PillProps {
   role: 'radio' | 'checkbox';
   label: string;
   checked: boolean;
+  /** Lines pills up in a grid, where their labels are short enough. */
+  columns?: number;
   onPress(): void;
 }
 
-export function Pill({label, checked, ...control}: PillProps) {
+export function Pill({label, checked, columns, ...control}: PillProps) {
   const styles = useStyles();
   return (
     <Touchable
       {...control}
       aria-checked={checked}
-      style={[styles.pill, checked && styles.chosen]}>
+      style={[
+        styles.pill,
+        checked && styles.chosen,
+        columns !== undefined && {minWidth: `${100 / columns - GAP_PERCENT}%`},
+      ]}>
       {checked && <Icon name="check" ink="indigo" size={16} />}
       <Text ink={checked ? 'indigo' : 'text'} style={styles.label}>
         {label}
@@ -39,8 +47,10 @@ export function Pill({label, checked, ...control}: PillProps) {
 }
 
 /** One of a few short answers. */
-export function PillChoice<Value>(props: Props<Value>) {
-  const {options, value, onChange, ...field} = props;
+export function PillChoice<Value>(
+  props: Props<Value> & Pick<PillProps, 'columns'>,
+) {
+  const {options, value, onChange, columns, ...field} = props;
   return (
     <Field {...field}>
       <Inline role="radiogroup" aria-label={field.label} gap="sm" wrap>
@@ -48,6 +58,7 @@ export function PillChoice<Value>(props: Props<Value>) {
           <Pill
             key={String(option.value)}
             role="radio"
+            columns={columns}
             label={option.label}
             checked={option.value === value}
             onPress={() => onChange(option.value)}
@@ -64,7 +75,7 @@ export function YesNoChoice(props: Omit<Props<boolean>, 'options'>) {
     {value: true, label: t('common.yes')},
     {value: false, label: t('common.no')},
   ];
-  return <PillChoice {...props} options={options} />;
+  return <PillChoice {...props} options={options} columns={3} />;
 }
 
 /** One of a few answers that each need a line of explanation. */
@@ -99,16 +110,17 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minWidth: 72,
     maxWidth: '100%',
-    paddingHorizontal: space.md + 2,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radius.sheet + 2,
+    borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: palette.outline,
+    borderColor: palette.line,
     backgroundColor: palette.card,
   },
   chosen: {
+    // Makes room for the check mark, so that its neighbours hardly move.
+    paddingHorizontal: space.sm,
     borderColor: palette.accent,
     backgroundColor: palette.tones.indigo.tint,
   },

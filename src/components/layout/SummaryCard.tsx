@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {usePalette} from '../../contexts/ThemeContext';
 import type {Progress} from '../../domain/progress';
 import {fixedColors} from '../../styles/colors';
-import {radius, space} from '../../styles/metrics';
+import {NARROW_PHONE, radius, space} from '../../styles/metrics';
 import {Icon, type IconName} from '../basics/Icon';
 import {ProgressBar} from '../basics/ProgressBar';
 import {Inline, Stack} from '../basics/Stack';
@@ -45,6 +45,7 @@ interface HeadlineProps extends Pick<Props, 'onPress'> {
 /** The usual summary: a headline with a line above or below it. */
 export function HeadlineCard(props: HeadlineProps) {
   const {above, headline, below, icon = 'chevron-right', progress} = props;
+  const narrow = useWindowDimensions().width < NARROW_PHONE;
   const line = (text?: string) =>
     text ? (
       <Text size="small" ink="onHeader">
@@ -56,7 +57,7 @@ export function HeadlineCard(props: HeadlineProps) {
       <Inline>
         <Stack fill>
           {line(above)}
-          <Text size="large" ink="onHeader">
+          <Text size={narrow ? 'heading' : 'large'} ink="onHeader">
             {headline}
           </Text>
           {line(below)}

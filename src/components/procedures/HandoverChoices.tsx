@@ -25,6 +25,7 @@ export function HandoverChoices({kind, handoverDate, ...choice}: Props) {
     <PillChoice
       {...choice}
       label={t('editDate.afterHandover')}
+      columns={kind === 'insurance' ? 3 : 2}
       options={CHOICES[kind](handoverDate).map(({count, date}) => ({
         value: date,
         label: t(`editDate.${kind}`, {count}),

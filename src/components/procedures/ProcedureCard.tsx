@@ -40,15 +40,19 @@ export const ProcedureCard = memo(function ProcedureCard({
   const today = useToday();
   const overdue = isOverdue(procedure, today);
   const {icon, tone} = CATEGORY_EMBLEMS[procedure.category];
-  const needsDate = isOpen(procedure) && !procedure.effectiveDueDate;
+  const undated = isOpen(procedure) && !procedure.effectiveDueDate;
+  const taxYear = procedure.guideline?.taxYear;
   return (
     <Card onPress={() => navigation.navigate('Detail', {id: procedure.id})}>
       <RowContent
         emblem={{icon, tone: overdue ? 'red' : tone}}
-        title={procedure.title}
-        details={[dateLine(procedure, today, wording)]}
+        title={taxYear ? procedure.shortTitle : procedure.title}
+        details={[
+          taxYear !== undefined && wording.year(taxYear),
+          dateLine(procedure, today, wording),
+        ]}
         trailing={
-          needsDate ? (
+          undated ? (
             chevron
           ) : (
             <Stack style={styles.status}>

@@ -2,13 +2,19 @@ import type {Day} from '../../data/vocabulary';
 import {isOpen, type Procedure} from '../../domain/procedures/procedure';
 import type {Wording} from '../../i18n/wording';
 
+export function missingDate(procedure: Procedure, {t, language}: Wording) {
+  const prompt = isOpen(procedure) && procedure.guideline?.template.datePrompt;
+  return prompt ? prompt[language] : t('procedure.noDate');
+}
+
 /** "Tue, Jan 12 · shifted", or what stands in for a missing date. */
 export function dateLine(procedure: Procedure, today: Day, wording: Wording) {
-  const {t, language, nearDay} = wording;
-  const {effectiveDueDate, guideline, shifted, unconfirmed} = procedure;
+  const {t, nearDay} = wording;
+  const {effectiveDueDate, shifted, unconfirmed, submittedAt} = procedure;
   if (!effectiveDueDate) {
-    const prompt = isOpen(procedure) && guideline?.template.datePrompt;
-    return prompt ? prompt[language] : t('procedure.noDate');
+    return submittedAt
+      ? t('detail.submittedOn', {date: nearDay(submittedAt, today)})
+      : missingDate(procedure, wording);
   }
   return [
     nearDay(effectiveDueDate, today),

@@ -17,7 +17,12 @@ export function DateQuestions() {
         onChange={handoverDate =>
           change({
             handoverDate,
-            occupancyDate: answers.occupancyDate ?? handoverDate,
+            // It follows handover until the user gives it a day of its own.
+            occupancyDate: [null, answers.handoverDate].includes(
+              answers.occupancyDate,
+            )
+              ? handoverDate
+              : answers.occupancyDate,
             acquisitionTaxDate: null,
           })
         }

@@ -37,6 +37,7 @@ export function EnergyQuestions() {
             }
             label={t('profile.completion')}
             help={t('profile.completionHelp')}
+            columns={3}
             options={(['atHandover', 'earlier'] as const).map(value => ({
               value,
               label: t(`profile.${value}`),

@@ -20,6 +20,7 @@ export function GiftQuestions() {
           {...field('giftYear')}
           label={t('profile.giftYear')}
           help={t('profile.giftYearHelp')}
+          columns={3}
           options={giftYearsOn(today)
             .reverse()
             .map(year => ({value: year, label: t('format.plainYear', {year})}))}

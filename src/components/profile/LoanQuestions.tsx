@@ -1,9 +1,10 @@
 import {LOAN_CLAIMS, type LoanClaim} from '../../data/vocabulary';
-import {transitionFor} from '../../domain/deduction';
+import {deductionFor, transitionFor} from '../../domain/deduction';
 import {firstYearOf, hasLoan, isNew} from '../../domain/home';
 import {LENDER_ANSWERS} from '../../domain/household';
 import {useWording} from '../../hooks/useStore';
 import type {Emblem} from '../basics/Icon';
+import {Notice} from '../basics/Notice';
 import {CardChoice, PillChoice, YesNoChoice} from '../inputs/Choices';
 import {useAnswers} from './useAnswers';
 
@@ -41,6 +42,7 @@ export function LoanQuestions() {
             {...field('lenderReporting')}
             label={t('profile.lenderReporting')}
             help={t('profile.lenderReportingHelp')}
+            columns={3}
             options={LENDER_ANSWERS.map(value => ({
               value,
               label: t(`common.${value}`),
@@ -63,6 +65,12 @@ export function LoanQuestions() {
             builtBy: plainDay(transition.builtBy),
           })}
           help={t('profile.earlyPermitHelp')}
+        />
+      )}
+      {home && deductionFor(home)?.years === 0 && (
+        <Notice
+          title={t('deduction.none.title')}
+          text={t('deduction.none.text')}
         />
       )}
     </>

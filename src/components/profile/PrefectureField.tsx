@@ -68,6 +68,7 @@ function PrefectureSheet({
             <PillChoice
               key={region}
               label={t(`region.${region}`)}
+              columns={3}
               options={options}
               value={value}
               onChange={code => {

@@ -8,10 +8,11 @@ import {CATEGORIES, type Day} from '../../data/vocabulary';
 import {categoryShifts, shiftToOpenDay} from '../../domain/calendar/shifting';
 import type {CustomDeadline} from '../../domain/household';
 import {withMember} from '../../domain/lists';
+import {groupFinder} from '../../domain/procedures/groups';
 import {LIMITS} from '../../domain/validation/fields';
 import {REMINDER_OFFSETS} from '../../domain/validation/forms';
 import {useFormField} from '../../hooks/useFormField';
-import {useWording} from '../../hooks/useStore';
+import {useToday, useWording} from '../../hooks/useStore';
 
 export interface DeadlineValues extends Omit<CustomDeadline, 'dueDate'> {
   dueDate: Day | null;
@@ -22,6 +23,7 @@ const KINDS = [...new Set(['custom' as const, ...CATEGORIES])];
 
 export function DeadlineFields() {
   const {t, fullDay} = useWording();
+  const groupOf = groupFinder(useToday());
   const field = useFormField<DeadlineValues>();
   const textField = (name: 'title' | 'note') => {
     const {value, error, onChange} = field(name);
@@ -45,7 +47,11 @@ export function DeadlineFields() {
   return (
     <>
       <TextField {...textField('title')} />
-      <DateField {...date} label={t('custom.date')} />
+      <DateField
+        {...date}
+        label={t('custom.date')}
+        help={effective && !groupOf(effective) ? t('custom.farOff') : undefined}
+      />
       {effective !== null && effective !== date.value && (
         <Notice
           tone="indigo"
@@ -69,6 +75,7 @@ export function DeadlineFields() {
               <Pill
                 key={count}
                 role="checkbox"
+                columns={2}
                 label={t('custom.offset', {count})}
                 checked={checked}
                 onPress={() =>

@@ -1,31 +1,21 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {useFormikContext} from 'formik';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {Button} from '../../components/basics/Button';
 import {ConfirmSheet} from '../../components/layout/ConfirmSheet';
+import {SAVED} from '../../components/layout/FormScreen';
 import {useSave, useWording} from '../../hooks/useStore';
 import {edits} from '../../store/edits';
 
-const FORM_AND_DETAIL = 2;
-
 export function DeleteDeadline({id}: {id: string}) {
   const {t} = useWording();
-  const navigation = useNavigation();
   const save = useSave();
-  const {resetForm} = useFormikContext();
-  const [stage, setStage] = useState<'idle' | 'asking' | 'deleted'>('idle');
-
-  useEffect(() => {
-    if (stage === 'deleted') {
-      navigation.dispatch(StackActions.pop(FORM_AND_DETAIL));
-    }
-  }, [stage, navigation]);
+  const {setStatus} = useFormikContext();
+  const [asking, setAsking] = useState(false);
 
   async function remove() {
     if (await save(edits.deleteCustom(id))) {
-      // Nothing is left to ask about on the way out.
-      resetForm();
-      setStage('deleted');
+      setAsking(false);
+      setStatus(SAVED);
     }
   }
 
@@ -35,15 +25,15 @@ export function DeleteDeadline({id}: {id: string}) {
         variant="danger"
         icon="trash-2"
         label={t('custom.delete')}
-        onPress={() => setStage('asking')}
+        onPress={() => setAsking(true)}
       />
-      {stage === 'asking' && (
+      {asking && (
         <ConfirmSheet
           title={t('custom.deleteTitle')}
           text={t('custom.deleteText')}
           confirmLabel={t('common.delete')}
           onConfirm={remove}
-          onClose={() => setStage('idle')}
+          onClose={() => setAsking(false)}
         />
       )}
     </>

@@ -7,8 +7,8 @@ import {
   SummaryCard,
   SummaryDivider,
 } from '../../components/layout/SummaryCard';
-import {deductionFor} from '../../domain/deduction';
-import {firstYearOf, hasLoan} from '../../domain/home';
+import {deductionFor, deductionGapOf} from '../../domain/deduction';
+import {firstYearOf} from '../../domain/home';
 import type {Profile} from '../../domain/household';
 import {useWording} from '../../hooks/useStore';
 
@@ -17,8 +17,7 @@ export function DeductionSummary({profile}: {profile: Profile}) {
   const deduction = deductionFor(profile);
 
   if (!deduction?.years || deduction.loanLimitManYen === null) {
-    const withLoan = deduction ? 'none' : 'notCovered';
-    const outcome = hasLoan(profile) ? withLoan : 'noLoan';
+    const outcome = deductionGapOf(profile) ?? 'none';
     return (
       <HeadlineCard
         icon="info"
@@ -42,7 +41,7 @@ export function DeductionSummary({profile}: {profile: Profile}) {
   const addOn = deduction.familyAddOnManYen;
   return (
     <SummaryCard>
-      <Inline gap="gutter" wrap>
+      <Inline gap="xl" wrap>
         {figure('years', deduction.years)}
         {figure('limit', deduction.loanLimitManYen)}
       </Inline>

@@ -5,7 +5,7 @@ import {Inline, Stack} from '../../components/basics/Stack';
 import {Text} from '../../components/basics/Text';
 import {SummaryCard, SummaryDivider} from '../../components/layout/SummaryCard';
 import {Countdown} from '../../components/procedures/Countdown';
-import {dateLine} from '../../components/procedures/dateLine';
+import {missingDate} from '../../components/procedures/dateLine';
 import {shiftToOpenDay} from '../../domain/calendar/shifting';
 import {
   isOverdue,
@@ -47,7 +47,12 @@ function remarksOn(procedure: Procedure, wording: Wording) {
     );
   }
   if (procedure.userOverrideDate && standardDate) {
-    add('edit-2', t('detail.overridden', {date: fullDay(standardDate)}));
+    add(
+      'edit-2',
+      t(guideline ? 'detail.overridden' : 'custom.overridden', {
+        date: fullDay(standardDate),
+      }),
+    );
   }
   return remarks;
 }
@@ -65,7 +70,7 @@ export function DeadlineSummary({procedure}: {procedure: Procedure}) {
             {wording.t('detail.deadline')}
           </Text>
           <Text size="large" ink="onHeader">
-            {due ? wording.fullDay(due) : dateLine(procedure, today, wording)}
+            {due ? wording.fullDay(due) : missingDate(procedure, wording)}
           </Text>
         </Stack>
         {isPending(procedure) && (

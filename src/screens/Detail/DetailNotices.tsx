@@ -3,6 +3,7 @@ import {Notice} from '../../components/basics/Notice';
 import {CostlyDates} from '../../components/procedures/CostlyDates';
 import {yearOf} from '../../domain/calendar/days';
 import {costlyGiftDates, costlyLoanDates} from '../../domain/costlyDates';
+import {deductionFor} from '../../domain/deduction';
 import {
   isOpen,
   isOverdue,
@@ -76,6 +77,12 @@ export function DetailNotices({procedure}: {procedure: Procedure}) {
       )}
       {templateKey === 'firstReturn' && (
         <CostlyDates notices={costlyLoanDates(profile)} />
+      )}
+      {templateKey === 'firstReturn' && deductionFor(profile)?.years === 0 && (
+        <Notice
+          title={t('deduction.none.title')}
+          text={t('deduction.none.text')}
+        />
       )}
       {templateKey === 'giftDeclaration' && (
         <CostlyDates notices={costlyGiftDates(profile)} />

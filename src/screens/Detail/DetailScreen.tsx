@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {IconButton} from '../../components/basics/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Footnote} from '../../components/layout/Section';
@@ -15,7 +17,14 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
   const {id} = route.params;
   const {t} = useWording();
   const procedure = useHomeSelector(state => selectProcedure(state, id));
-  // A deleted deadline's screen lasts until it has slid away.
+  // An edit on a later screen, such as choosing a programme, can remove the item.
+  const gone = useIsFocused() && !procedure;
+  useEffect(() => {
+    if (gone) {
+      navigation.goBack();
+    }
+  }, [gone, navigation]);
+
   if (!procedure) {
     return null;
   }

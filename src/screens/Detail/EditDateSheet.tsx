@@ -60,7 +60,9 @@ export function EditDateSheet({procedure, onClose}: Props) {
           {procedure.userOverrideDate !== null && (
             <Button
               variant="secondary"
-              label={t(standardDate ? 'editDate.reset' : 'editDate.clear')}
+              label={t(
+                guideline && standardDate ? 'editDate.reset' : 'editDate.clear',
+              )}
               onPress={() => apply(ownDate(null))}
             />
           )}

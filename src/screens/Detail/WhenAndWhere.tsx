@@ -8,6 +8,7 @@ import {RowContent} from '../../components/basics/Row';
 import {Text} from '../../components/basics/Text';
 import {Section} from '../../components/layout/Section';
 import {CATEGORY_EMBLEMS} from '../../components/procedures/emblems';
+import {categoryShifts} from '../../domain/calendar/shifting';
 import {prefectureOf} from '../../domain/home';
 import {
   isPending,
@@ -27,7 +28,8 @@ function DateFacts({procedure}: {procedure: Procedure}) {
   const offsets = [...reminderOffsets]
     .sort((a, b) => b - a)
     .map(count => t('custom.offset', {count}))
-    .join(comma);
+    .join(comma)
+    .toLowerCase();
   return (
     <>
       {templateKey === 'acquisitionTax' && prefecture?.source && (
@@ -75,6 +77,12 @@ export function WhenAndWhere({procedure}: {procedure: Procedure}) {
   const openPath = (screen: 'Gift' | 'Subsidies') =>
     navigation.navigate(screen, undefined, {pop: true});
 
+  // A custom date that never shifts needs no override: it is simply changed.
+  const editDate = () =>
+    template || categoryShifts(category) || procedure.userOverrideDate
+      ? setEditing(true)
+      : navigation.navigate('DeadlineForm', {id: procedure.id});
+
   return (
     <Section title={t('detail.whenAndWhere')}>
       <Card>
@@ -112,7 +120,7 @@ export function WhenAndWhere({procedure}: {procedure: Procedure}) {
             variant={wantsDate ? 'primary' : 'link'}
             icon="edit-2"
             label={t('editDate.title')}
-            onPress={() => setEditing(true)}
+            onPress={editDate}
           />
         </View>
       </Card>

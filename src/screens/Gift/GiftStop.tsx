@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Card} from '../../components/basics/Card';
 import {Chip} from '../../components/basics/Chip';
 import {Icon} from '../../components/basics/Icon';
-import {chevron, RowContent} from '../../components/basics/Row';
+import {RowContent} from '../../components/basics/Row';
 import {Inline, Stack} from '../../components/basics/Stack';
 import {Touchable} from '../../components/basics/Touchable';
 import {RailStop} from '../../components/layout/RailStop';
@@ -13,7 +12,6 @@ import type {GiftPath, GiftStep} from '../../domain/giftPath';
 import {usePapers} from '../../hooks/usePapers';
 import {useHomeSelector, useToday, useWording} from '../../hooks/useStore';
 import {selectProfile} from '../../store/selectors';
-import {space} from '../../styles/metrics';
 import {stepChip, stepLines} from './describeStep';
 import {MovedInQuestion} from './MovedInQuestion';
 
@@ -33,6 +31,10 @@ export function GiftStop({path, step, number}: Props) {
   const {name, state, procedure} = step;
   const current = step === path.current;
   const listsPapers = name === 'papers';
+  const settled = state === 'done' && !listsPapers;
+  const chip = <Chip {...stepChip(step, path, today, wording)} />;
+  const folded = expanded ? 'chevron-up' : 'chevron-down';
+  const leadsOn = procedure ? 'chevron-right' : 'edit-2';
   const markers = {
     done: 'done',
     atRisk: 'risk',
@@ -49,32 +51,35 @@ export function GiftStop({path, step, number}: Props) {
     }
   }
 
+  const summary = (
+    <Stack gap="sm">
+      <RowContent
+        bold={current}
+        title={wording.t(`gift.step.${name}`)}
+        details={stepLines(step, profile, today, wording)}
+        trailing={
+          settled ? chip : <Icon name={listsPapers ? folded : leadsOn} />
+        }
+      />
+      {!settled && <Inline>{chip}</Inline>}
+    </Stack>
+  );
+
   return (
     <RailStop
       label={String(number)}
       state={markers[state]}
       last={number === path.steps.length}>
       <Card highlighted={current}>
-        <Touchable
-          aria-expanded={listsPapers ? expanded : undefined}
-          onPress={open}
-          style={styles.summary}>
-          <RowContent
-            bold={current}
-            title={wording.t(`gift.step.${name}`)}
-            details={stepLines(step, profile, today, wording)}
-            trailing={
-              listsPapers ? (
-                <Icon name={expanded ? 'chevron-up' : 'chevron-down'} />
-              ) : (
-                chevron
-              )
-            }
-          />
-          <Inline>
-            <Chip {...stepChip(step, path, today, wording)} />
-          </Inline>
-        </Touchable>
+        {settled && !procedure ? (
+          summary
+        ) : (
+          <Touchable
+            aria-expanded={listsPapers ? expanded : undefined}
+            onPress={open}>
+            {summary}
+          </Touchable>
+        )}
         {expanded && (
           <Stack>
             {papers.map(paper => (
@@ -93,7 +98,3 @@ export function GiftStop({path, step, number}: Props) {
     </RailStop>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {gap: space.sm},
-});

@@ -33,7 +33,7 @@ export function stepLines(
     case 'declare':
       return [
         opensOn
-          ? t('detail.window', {from: plainDay(opensOn), to: plainDay(by)})
+          ? t('format.range', {from: plainDay(opensOn), to: plainDay(by)})
           : deadline,
       ];
     case 'amend':

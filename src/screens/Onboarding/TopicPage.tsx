@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useRef} from 'react';
-import type {ScrollView} from 'react-native';
+import {useWindowDimensions, type ScrollView} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {ButtonRow} from '../../components/basics/ButtonRow';
 import {FieldError} from '../../components/inputs/Field';
@@ -11,6 +11,8 @@ import {useWording} from '../../hooks/useStore';
 import {AcquisitionTaxQuestion} from './AcquisitionTaxQuestion';
 import {PageDots} from './PageDots';
 import {WelcomeFrame} from './WelcomeFrame';
+
+const ROOMY_HEIGHT = 700;
 
 interface Props {
   topic: Topic;
@@ -63,6 +65,7 @@ export function TopicPage({topic, page, onTurn}: Props) {
       }>
       <Hero
         {...emblem}
+        discSize={useWindowDimensions().height > ROOMY_HEIGHT ? 96 : 64}
         title={t(`topics.${name}.question`)}
         text={t(`topics.${name}.why`)}
       />

@@ -16,6 +16,7 @@ export function AppearanceSettings({profile}: {profile: Profile}) {
         <Stack gap="lg">
           <PillChoice
             label={t('settings.theme')}
+            columns={3}
             options={THEMES.map(value => ({
               value,
               label: t(`settings.${value}`),
@@ -25,6 +26,7 @@ export function AppearanceSettings({profile}: {profile: Profile}) {
           />
           <PillChoice<Profile['language']>
             label={t('settings.language')}
+            columns={3}
             options={[
               {value: 'system', label: t('settings.system')},
               ...LANGUAGES.map(value => ({

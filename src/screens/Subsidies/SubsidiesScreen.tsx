@@ -6,6 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Footnote, Section} from '../../components/layout/Section';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {ProcedureCard} from '../../components/procedures/ProcedureCard';
+import {pendingByDate} from '../../domain/procedures/groups';
 import {closedProgress} from '../../domain/progress';
 import {programmesFor} from '../../domain/subsidies';
 import {
@@ -38,6 +39,7 @@ export function SubsidiesScreen({navigation}: ScreenProps<'Subsidies'>) {
     programme => !chosen.includes(programme),
   );
   const own = steps.filter(({guideline}) => !guideline);
+  const [next] = pendingByDate(steps);
   const progress = closedProgress(steps);
 
   return (
@@ -48,6 +50,13 @@ export function SubsidiesScreen({navigation}: ScreenProps<'Subsidies'>) {
           <HeadlineCard
             icon="award"
             headline={t('count.steps', {...progress})}
+            below={
+              next &&
+              t('subsidies.next', {
+                title: next.guideline?.template.title[language] ?? next.title,
+                date: wording.nearDay(next.effectiveDueDate, today),
+              })
+            }
             progress={progress}
           />
         ) : (

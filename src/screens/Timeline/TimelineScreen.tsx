@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {Text} from '../../components/basics/Text';
 import {Screen} from '../../components/layout/Screen';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
-import {deductionFor} from '../../domain/deduction';
-import {firstYearOf, hasLoan, lastYearOf} from '../../domain/home';
+import {deductionFor, deductionGapOf} from '../../domain/deduction';
+import {firstYearOf, lastYearOf} from '../../domain/home';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import {selectProfile, selectTimeline} from '../../store/selectors';
 import {YearStop} from './YearStop';
@@ -15,6 +15,7 @@ export function TimelineScreen() {
   const profile = useHomeSelector(selectProfile);
   const timeline = useHomeSelector(selectTimeline);
   const years = deductionFor(profile)?.years;
+  const gap = deductionGapOf(profile);
   return (
     <Screen
       tab
@@ -32,9 +33,11 @@ export function TimelineScreen() {
           headline={
             years ? t('timeline.deduction', {years}) : t('deduction.title')
           }
-          below={t(
-            hasLoan(profile) ? 'deduction.estimate' : 'deduction.noLoan.title',
-          )}
+          below={
+            gap
+              ? t(`deduction.${gap}.title`, {year: firstYearOf(profile)})
+              : t('deduction.estimate')
+          }
           onPress={() => navigation.navigate('Deduction')}
         />
       }>
