@@ -93,7 +93,7 @@ export const en = {
       'You enter no address, property name, loan balance, lender name, account number or amount.',
     onDevice: 'All data stays on this device.',
     footer:
-      'Not an official service. Deadlines are guidelines: your prefecture, municipality, tax office or employer takes precedence.',
+      'Not an official service. Deadlines are guidelines: follow what your prefecture, municipality, tax office or employer tells you.',
     askAdvisor:
       'A guideline, not tax advice.\nAsk a tax office or tax advisor about your case.',
   },
@@ -236,7 +236,7 @@ export const en = {
     giftReceived: 'Housing funds from a parent or grandparent?',
     giftYear: 'Year of the gift',
     giftYearHelp:
-      'The year the money reached you. See your bank book or the gift agreement (贈与契約書).',
+      'The year the money reached you. See your passbook or the gift agreement (贈与契約書).',
     taxDateTitle: 'Does the acquisition tax date still hold?',
     taxDateText:
       'You entered {{date}}. That deadline depends on the handover date and the prefecture, and you have changed one of them.',
@@ -351,7 +351,8 @@ export const en = {
     titleExample: 'For example: City solar grant',
     date: 'Date',
     kind: 'Kind',
-    farOff: 'This is beyond Home’s lists, so look for it on the Timeline.',
+    farOff:
+      'This date is too far off for the lists on Home. Find it on the Timeline.',
     overridden: 'You set this date in place of {{date}}, so it is not shifted.',
     kindHelp:
       'Tax, address and registration deadlines move to the next business day when offices are closed.',
@@ -415,7 +416,7 @@ export const en = {
     },
     propertyTaxIncrease: {
       label: 'Property tax rises',
-      text: 'The new-construction reduction ends. From this year’s bill, the building’s tax returns to its normal level.',
+      text: "The new-construction reduction ends. From this year's bill, the building's tax returns to its normal level.",
     },
     deductionEnd: {
       label: 'Deduction ends',
@@ -436,7 +437,7 @@ export const en = {
     noAddOn: 'There is no family add-on for this kind of home and year.',
     none: {
       title: 'No deduction is expected',
-      text: 'A new home needs a high enough energy category, or an early permit, so no yearly claims are listed. Ask your builder or seller for the energy-saving certificate, then set the category in your profile.',
+      text: 'A new home needs a high enough energy category or an early permit, so no yearly claims are listed. If your builder or seller has an energy-saving certificate, update your profile.',
     },
     notCovered: {
       title: '{{year}} is not covered',
@@ -457,7 +458,7 @@ export const en = {
     made: 'Repaid early on {{date}}',
     short: 'Under 10 years, or paid off',
     long: 'Still 10 years or more, so the deduction goes on',
-    ends: 'The loan deduction stops from {{year}}. Earlier years are not affected.',
+    ends: 'The loan deduction stops from {{year}}. Earlier years are not normally affected.',
     date: 'Repayment date',
     question:
       'Is the repayment period now under 10 years, or the loan paid off?',
@@ -540,7 +541,7 @@ export const en = {
       'Its deadlines and reminders go. What you recorded comes back if you add it again.',
     removeConfirm: 'Remove',
     footer:
-      'Programmes change their dates. Your grant decision and the programme’s office take precedence.',
+      'Dates can change. Your grant decision and guidance from the programme office take precedence.',
   },
   offer: {
     building: 'Type of building',
