@@ -55,16 +55,43 @@ test.each([
   },
 );
 
-test('cancels by id, and leaves what has been shown', async () => {
-  notifee.getTriggerNotificationIds.mockResolvedValue(['a', 'b']);
-  await scheduler.cancelAll();
-  expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[['a', 'b']]]);
-  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
-  expect(notifee.cancelDisplayedNotifications).not.toHaveBeenCalled();
-});
+describe('with reminders pending for 08:30 on February 9 and 10', () => {
+  const DAYS = ['2027-02-09', '2027-02-10'];
 
-test('dismisses what has been shown, and leaves what is pending', async () => {
-  await scheduler.dismissShown();
-  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
-  expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+  async function daysCancelledBy(method, now) {
+    for (const day of DAYS) {
+      const at = Date.parse(`${day}T08:30+09:00`);
+      await scheduler.schedule({day, at, title: '', text: '', link: ''});
+    }
+    const ids = notifee.createTriggerNotification.mock.calls.map(
+      ([{id}]) => id,
+    );
+    notifee.getTriggerNotificationIds.mockResolvedValue(ids);
+    jest.useFakeTimers({now: Date.parse(`${now}+09:00`)});
+    await scheduler[method]();
+    expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
+    const [cancelled] = notifee.cancelTriggerNotifications.mock.lastCall;
+    return cancelled.map(id => DAYS[ids.indexOf(id)]);
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['2027-02-09T08:29', DAYS],
+    ['2027-02-09T08:30', ['2027-02-10']],
+    ['2027-02-09T09:05', ['2027-02-10']],
+    ['2027-02-09T23:59', ['2027-02-10']],
+    ['2027-02-10T00:00', DAYS],
+  ])('a rebuild at %s cancels %j, and leaves the shown', async (now, days) => {
+    expect(await daysCancelledBy('cancelAll', now)).toEqual(days);
+    expect(notifee.cancelDisplayedNotifications).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['2027-02-09T08:29', []],
+    ['2027-02-09T09:05', ['2027-02-09']],
+  ])('dismissing the shown at %s also cancels %j', async (now, days) => {
+    expect(await daysCancelledBy('dismissShown', now)).toEqual(days);
+    expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith();
+  });
 });

@@ -18,9 +18,12 @@ export interface Scheduler {
   openSettings(): Promise<void>;
   /** Rejects a time that has passed. */
   schedule(notice: Notice): Promise<void>;
-  /** Cancels what is pending, and leaves what has been shown. */
+  /**
+   * Cancels what is pending. It leaves what has been shown, and today's
+   * reminder if the phone is late with it, which could not be scheduled again.
+   */
   cancelAll(): Promise<void>;
-  /** Removes the notifications that have been shown. */
+  /** Removes what `cancelAll` leaves: the shown, and today's late reminder. */
   dismissShown(): Promise<void>;
   /** Reports each tap once, including the one that launched the app. */
   onTap(listener: (link: string) => void): () => void;

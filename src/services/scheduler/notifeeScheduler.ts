@@ -8,6 +8,7 @@ import notifee, {
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 import {v4 as uuid} from 'uuid';
+import {dayInJapan} from '../../domain/calendar/days';
 import type {Localized} from '../../i18n/language';
 import {lightPalette} from '../../styles/colors';
 import {phoneLocale} from '../locale/phoneLocale';
@@ -31,11 +32,11 @@ const asLiteralText = (text: string) =>
         .replaceAll('\n', '<br>')
     : text;
 
-function toNotification({day, title, text, link}: Notice): Notification {
+function toNotification({at, title, text, link}: Notice): Notification {
   const body = asLiteralText(text);
   return {
     // Android deletes cancelled ids late, which would erase a reused one.
-    id: `${day}-${uuid()}`,
+    id: `${at}-${uuid()}`,
     title: asLiteralText(title),
     body,
     data: {link},
@@ -51,6 +52,19 @@ function toNotification({day, title, text, link}: Notice): Notification {
     },
     ios: {sound: 'default'},
   };
+}
+
+// Android's inexact alarm can come an hour after the time that leads its id.
+function isLateToday(id: string) {
+  const at = parseInt(id, 10);
+  const now = Date.now();
+  return at <= now && dayInJapan(at) === dayInJapan(now);
+}
+
+// Without ids, Android's late delete would also erase the next reminders.
+async function cancelPending(matches: (id: string) => boolean) {
+  const ids = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(ids.filter(matches));
 }
 
 async function isAppAllowed() {
@@ -99,11 +113,10 @@ export const notifeeScheduler: Scheduler = {
     });
   },
 
-  // Without ids, Android's late delete would also erase the next reminders.
-  async cancelAll() {
-    const ids = await notifee.getTriggerNotificationIds();
-    await notifee.cancelTriggerNotifications(ids);
-  },
+  cancelAll: () => cancelPending(id => !isLateToday(id)),
 
-  dismissShown: () => notifee.cancelDisplayedNotifications(),
+  async dismissShown() {
+    await cancelPending(isLateToday);
+    await notifee.cancelDisplayedNotifications();
+  },
 };
