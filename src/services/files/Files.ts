@@ -13,7 +13,10 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** Opens the share sheet. Resolves false if the user cancels. */
+  /**
+   * Opens the share sheet. Resolves true only if the file is known to be shared.
+   * Android may not know, so never tell the user that a share was cancelled.
+   */
   share(file: TextFile): Promise<boolean>;
   /** Resolves null if the user cancels. */
   pick(): Promise<PickedFile | null>;

@@ -1,4 +1,4 @@
-/** Resolves false if the user cancels. */
+/** Resolves true only if the file is known to be shared. */
 export type ShareFile = (url: string, mimeType: string) => Promise<boolean>;
 
 /** Metro takes the `.ios` or the `.android` file. */
