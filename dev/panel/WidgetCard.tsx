@@ -1,4 +1,4 @@
-import {useSyncExternalStore} from 'react';
+import {useSyncExternalStore, type CSSProperties} from 'react';
 import {dayInJapan, daysBetween} from '../../src/domain/calendar/days';
 import {HOME_LINK, procedureLink} from '../../src/domain/links';
 import type {WidgetSnapshot} from '../../src/domain/widgetSnapshot';
@@ -20,7 +20,11 @@ function Count({
   labels: WidgetSnapshot['labels'];
 }) {
   if (daysLeft === 0) {
-    return <span className="widget-count widget-today">{labels.today}</span>;
+    return (
+      <span className="widget-count">
+        <span className="widget-today">{labels.today}</span>
+      </span>
+    );
   }
   const count = Math.abs(daysLeft);
   const [one, many] =
@@ -29,7 +33,12 @@ function Count({
       : [labels.day, labels.days];
   return (
     <span className="widget-count">
-      <span className="widget-number">{count}</span> {count === 1 ? one : many}
+      <span
+        className="widget-number"
+        style={{'--digits': String(count).length} as CSSProperties}>
+        {count}
+      </span>{' '}
+      <span className="widget-unit">{count === 1 ? one : many}</span>
     </span>
   );
 }
@@ -40,16 +49,21 @@ export function WidgetCard({widget, clock, locale, system}: BrowserServices) {
     dayInJapan(clock.now()),
   );
   const item = snapshot?.item;
+  const overdue = item && item.dueDate < today;
 
   const face = item ? (
     <>
-      <span className="widget-heading">{snapshot.labels.heading}</span>
+      <span className="widget-heading">
+        {!overdue && snapshot.labels.heading}
+      </span>
       <Count
         daysLeft={daysBetween(today, item.dueDate)}
         labels={snapshot.labels}
       />
-      <span className="widget-title">{item.title}</span>
-      <span className="widget-due">{item.dueText}</span>
+      <span className="widget-details">
+        <span className="widget-title">{item.title}</span>
+        <span className="widget-due">{item.dueText}</span>
+      </span>
     </>
   ) : (
     <span className="widget-empty">
@@ -68,7 +82,7 @@ export function WidgetCard({widget, clock, locale, system}: BrowserServices) {
         <div key={size} role="group" aria-label={label}>
           <button
             className={`widget widget-${size}`}
-            data-overdue={item && item.dueDate < today}
+            data-overdue={overdue}
             onClick={open}>
             {face}
           </button>
