@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet, useColorScheme, View} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {FailureToast} from './components/layout/FailureToast';
 import {ServicesContext, useServices} from './contexts/ServicesContext';
@@ -39,10 +39,12 @@ function ThemedRoot() {
   const palette = dark ? darkPalette : lightPalette;
   return (
     <ThemeContext value={palette}>
-      <View style={[styles.fill, {backgroundColor: palette.header}]}>
+      <SafeAreaView
+        edges={['left', 'right']}
+        style={[styles.fill, {backgroundColor: palette.header}]}>
         <Root />
         <FailureToast />
-      </View>
+      </SafeAreaView>
     </ThemeContext>
   );
 }

@@ -1,5 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '../components/basics/Icon';
 import {Text} from '../components/basics/Text';
 import {Touchable} from '../components/basics/Touchable';
@@ -16,7 +18,11 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 /** Unlike the stock bar, it grows with large text. */
-export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+export const TabBar = memo(function TabBar({
+  state,
+  navigation,
+}: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const {t} = useWording();
   return (
@@ -45,7 +51,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       })}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   bar: {

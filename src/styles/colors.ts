@@ -83,11 +83,18 @@ export const fixedColors = {
 /** A colour for text or an icon. */
 export type Ink = Tone | 'text' | 'muted' | 'accent' | 'onAccent' | 'onHeader';
 
-export function inkOf(palette: Palette, ink: Ink) {
-  if (ink === 'onHeader') {
-    return fixedColors.onHeader;
-  }
-  return ink in palette.tones
-    ? palette.tones[ink as Tone].ink
-    : palette[ink as Exclude<Ink, Tone | 'onHeader'>];
-}
+const toneParts = ({tones}: Palette, part: 'ink' | 'tint') =>
+  Object.fromEntries(
+    Object.entries(tones).map(([tone, colors]) => [tone, colors[part]]),
+  ) as Record<Tone, string>;
+
+export const tintsOf = (palette: Palette) => toneParts(palette, 'tint');
+
+export const inksOf = (palette: Palette): Record<Ink, string> => ({
+  ...toneParts(palette, 'ink'),
+  text: palette.text,
+  muted: palette.muted,
+  accent: palette.accent,
+  onAccent: palette.onAccent,
+  onHeader: fixedColors.onHeader,
+});

@@ -16,7 +16,7 @@ test('an accepted report date stays on its Saturday, with its reminders', async 
   await expect(app.button(TOKYO)).toHaveCount(0);
   await app.tap(MIRAI);
   await app.tap('Yes, done');
-  await expect(app.role('radio', 'Detached house')).toBeChecked();
+  await expect(app.role('radio', 'Detached')).toBeChecked();
   await expect(app.text('Sat, Jul 31, 2027')).toBeVisible();
   await expect(app.text('Unconfirmed')).toBeVisible();
   await app.tap('Use this date');

@@ -10,7 +10,7 @@ export function addDays(day, count) {
     .slice(0, 10);
 }
 
-export function officesOpenOn(day) {
+function officesOpenOn(day) {
   const [year, month, date] = partsOf(day);
   const noon = new Date(year, month - 1, date, 12);
   return !(

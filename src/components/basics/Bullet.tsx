@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Ink} from '../../styles/colors';
 import {Icon, type IconName} from './Icon';
 import {Inline} from './Stack';
@@ -15,9 +15,7 @@ interface Props {
 export function Bullet({icon, text, ink, iconInk = ink}: Props) {
   return (
     <Inline gap="sm" style={styles.bullet}>
-      <View style={styles.icon}>
-        <Icon name={icon} ink={iconInk} size={16} />
-      </View>
+      <Icon name={icon} ink={iconInk} size={16} leadsText />
       <Text size="small" ink={ink} style={styles.text}>
         {text}
       </Text>
@@ -27,6 +25,5 @@ export function Bullet({icon, text, ink, iconInk = ink}: Props) {
 
 const styles = StyleSheet.create({
   bullet: {alignItems: 'flex-start'},
-  icon: {paddingTop: 2},
   text: {flex: 1},
 });

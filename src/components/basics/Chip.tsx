@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../../contexts/ThemeContext';
 import type {Tone} from '../../styles/colors';
 import {radius, space} from '../../styles/metrics';
+import {useTints} from './colorStyles';
 import {Text} from './Text';
 
 export interface ChipProps {
@@ -10,9 +10,9 @@ export interface ChipProps {
 }
 
 export function Chip({label, tone}: ChipProps) {
-  const backgroundColor = usePalette().tones[tone].tint;
+  const tints = useTints();
   return (
-    <View style={[styles.chip, {backgroundColor}]}>
+    <View style={[styles.chip, tints[tone]]}>
       <Text size="caption" ink={tone}>
         {label}
       </Text>

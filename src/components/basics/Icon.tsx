@@ -2,10 +2,11 @@ import {
   Feather,
   type FeatherIconName,
 } from '@react-native-vector-icons/feather/static';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../../contexts/ThemeContext';
-import {inkOf, type Ink, type Tone} from '../../styles/colors';
+import type {Ink, Tone} from '../../styles/colors';
 import {radius} from '../../styles/metrics';
+import {useInks, useTints} from './colorStyles';
 
 export type IconName = FeatherIconName;
 
@@ -19,23 +20,38 @@ interface Props {
   name: IconName;
   ink?: Ink;
   size?: number;
+  /** Lines it up with the first line of a paragraph beside it. */
+  leadsText?: boolean;
 }
 
-export function Icon({name, ink = 'muted', size = 20}: Props) {
-  const color = inkOf(usePalette(), ink);
-  return <Feather name={name} size={size} color={color} aria-hidden />;
-}
+export const Icon = memo(function Icon({
+  name,
+  ink = 'muted',
+  size = 20,
+  leadsText,
+}: Props) {
+  const inks = useInks();
+  return (
+    <Feather
+      name={name}
+      size={size}
+      style={[inks[ink], leadsText && styles.leading]}
+      aria-hidden
+    />
+  );
+});
 
 export function IconDisc({icon, tone, size = 40}: Emblem & {size?: number}) {
-  const backgroundColor = usePalette().tones[tone].tint;
+  const tints = useTints();
   return (
-    <View style={[styles.disc, {width: size, height: size, backgroundColor}]}>
+    <View style={[styles.disc, tints[tone], {width: size, height: size}]}>
       <Icon name={icon} ink={tone} size={Math.round(size * 0.45)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  leading: {paddingTop: 2},
   disc: {
     borderRadius: radius.pill,
     alignItems: 'center',

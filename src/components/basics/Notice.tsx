@@ -1,8 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-import {usePalette} from '../../contexts/ThemeContext';
+import {StyleSheet} from 'react-native';
 import {useWording} from '../../hooks/useStore';
 import {radius, space} from '../../styles/metrics';
 import {IconButton} from './Button';
+import {useTints} from './colorStyles';
 import {Icon, type Emblem} from './Icon';
 import {Inline, Stack} from './Stack';
 import {Text} from './Text';
@@ -24,12 +24,10 @@ export function Notice({
   onDismiss,
 }: Props) {
   const {t} = useWording();
-  const backgroundColor = usePalette().tones[tone].tint;
+  const tints = useTints();
   return (
-    <Inline style={[styles.notice, {backgroundColor}]}>
-      <View style={styles.icon}>
-        <Icon name={icon} ink={tone} size={18} />
-      </View>
+    <Inline style={[styles.notice, tints[tone]]}>
+      <Icon name={icon} ink={tone} size={18} leadsText />
       <Stack fill>
         {title ? (
           <Text ink={tone} bold>
@@ -67,7 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
   },
-  icon: {paddingTop: 2},
   action: {marginBottom: -space.sm},
   actionLabel: {textDecorationLine: 'underline'},
   dismiss: {margin: -space.md + 1},

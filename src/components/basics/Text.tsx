@@ -1,7 +1,8 @@
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
-import {usePalette} from '../../contexts/ThemeContext';
-import {inkOf, type Ink} from '../../styles/colors';
+import type {Ink} from '../../styles/colors';
 import {fonts, textSizes, type TextSize} from '../../styles/typography';
+import {useInks} from './colorStyles';
 
 interface Props extends TextProps {
   size?: TextSize;
@@ -10,7 +11,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   size = 'body',
   ink = 'text',
   bold,
@@ -18,20 +19,20 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const color = inkOf(usePalette(), ink);
+  const inks = useInks();
   return (
     <NativeText
       style={[
         bold ? styles.bold : styles.regular,
         styles[size],
         centered && styles.centered,
-        {color},
+        inks[ink],
         style,
       ]}
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...textSizes,

@@ -1,7 +1,6 @@
 import type {ReactNode} from 'react';
 import {themedStyles} from '../../contexts/ThemeContext';
-import {LIMITS} from '../../domain/validation/fields';
-import {useWording} from '../../hooks/useStore';
+import {useSpokenError} from '../../hooks/useSpokenError';
 import type {ErrorKey} from '../../i18n/wording';
 import {radius, space} from '../../styles/metrics';
 import {Stack} from '../basics/Stack';
@@ -16,10 +15,9 @@ export interface FieldProps {
 }
 
 export function FieldError({error}: {error: ErrorKey}) {
-  const {t} = useWording();
   return (
-    <Text role="alert" aria-live="polite" size="small" ink="red" bold>
-      {t(`errors.${error}`, LIMITS)}
+    <Text role="alert" size="small" ink="red" bold>
+      {useSpokenError(error)}
     </Text>
   );
 }

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {LIMITS} from '../../domain/validation/fields';
-import {useAppDispatch, useAppSelector, useWording} from '../../hooks/useStore';
+import {useSpokenError} from '../../hooks/useSpokenError';
+import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {failureCleared} from '../../store/sessionSlice';
 import {fixedColors} from '../../styles/colors';
 import {radius, space} from '../../styles/metrics';
@@ -9,17 +9,18 @@ import {Notice} from '../basics/Notice';
 
 /** A sheet covers the app's own toast, so each sheet draws one too. */
 export function FailureToast() {
-  const {t} = useWording();
   const dispatch = useAppDispatch();
-  const failure = useAppSelector(state => state.session.failure);
+  const failure = useSpokenError(
+    useAppSelector(state => state.session.failure),
+  );
   const top = useSafeAreaInsets().top + space.sm;
   return (
-    failure && (
-      <View role="alert" aria-live="assertive" style={[styles.toast, {top}]}>
+    failure !== null && (
+      <View role="alert" style={[styles.toast, {top}]}>
         <Notice
           tone="red"
           icon="alert-circle"
-          text={t(`errors.${failure}`, LIMITS)}
+          text={failure}
           onDismiss={() => dispatch(failureCleared())}
         />
       </View>

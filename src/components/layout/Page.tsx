@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../../contexts/ThemeContext';
 import {space} from '../../styles/metrics';
+import {useKeyboardPadding} from './useKeyboardPadding';
 
 export interface PageProps {
   /** Stays above the home bar and the keyboard. */
@@ -13,9 +14,8 @@ export interface PageProps {
 export function Page({footer, children}: PageProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
-  // Edge-to-edge Android no longer resizes for the keyboard, so both phones pad.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView {...useKeyboardPadding()} style={styles.page}>
       {children}
       {footer ? (
         <View style={[styles.footer, {paddingBottom}]}>{footer}</View>

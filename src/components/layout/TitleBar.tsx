@@ -12,10 +12,12 @@ export interface TitleBarProps {
   title: string;
   /** A tab has a large title and no way back. */
   tab?: boolean;
+  /** A few words, or a button, at the far end. */
+  aside?: string;
   trailing?: ReactNode;
 }
 
-export function TitleBar({title, tab, trailing}: TitleBarProps) {
+export function TitleBar({title, tab, aside, trailing}: TitleBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {t} = useWording();
@@ -39,7 +41,15 @@ export function TitleBar({title, tab, trailing}: TitleBarProps) {
         style={styles.title}>
         {title}
       </Text>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={styles.trailing}>
+        {aside ? (
+          <Text size="small" ink="onHeader">
+            {aside}
+          </Text>
+        ) : (
+          trailing
+        )}
+      </View>
     </View>
   );
 }

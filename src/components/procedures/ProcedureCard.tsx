@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {Day} from '../../data/vocabulary';
 import {
   isOpen,
@@ -30,11 +31,11 @@ function DaysLeft({due, overdue}: {due: Day; overdue: boolean}) {
   );
 }
 
-export const ProcedureCard = memo(function ProcedureCard({
-  procedure,
-}: {
+interface Props {
   procedure: Procedure;
-}) {
+}
+
+function ProcedureCardContent({procedure}: Props) {
   const navigation = useNavigation();
   const wording = useWording();
   const today = useToday();
@@ -66,7 +67,12 @@ export const ProcedureCard = memo(function ProcedureCard({
       />
     </Card>
   );
-});
+}
+
+// Each edit derives every procedure anew, so they are compared by their fields.
+export const ProcedureCard = memo(ProcedureCardContent, (before, after) =>
+  shallowEqual(before.procedure, after.procedure),
+);
 
 const styles = StyleSheet.create({
   status: {alignItems: 'flex-end', maxWidth: '34%'},

@@ -1,3 +1,4 @@
+import {lruMemoize} from 'reselect';
 import type {Wording} from '../../i18n/wording';
 import {yearOf} from '../calendar/days';
 import {categoryShifts, shiftToOpenDay} from '../calendar/shifting';
@@ -7,6 +8,7 @@ import {
   type CustomDeadline,
   type Entry,
   type HomeRecord,
+  type Profile,
 } from '../household';
 import {programmesById} from '../subsidies';
 import {generateGuidelines} from './guidelines';
@@ -73,15 +75,21 @@ function combine(
   };
 }
 
+// Most edits change none of these, and unchanged rows then need no redraw.
+const generatedDefinitions = lruMemoize(
+  (profile: Profile, programmes: string[], wording: Wording) =>
+    generateGuidelines(profile, programmesById(programmes)).map(guideline =>
+      fromGuideline(guideline, wording),
+    ),
+);
+
 /** Every procedure of a household: the generated ones, then the custom ones. */
 export function deriveProcedures(
   record: Pick<HomeRecord, 'profile' | 'programmes' | 'procedures'>,
   wording: Wording,
 ): Procedure[] {
   const {profile, programmes, procedures: entries} = record;
-  const generated = generateGuidelines(profile, programmesById(programmes)).map(
-    guideline => fromGuideline(guideline, wording),
-  );
+  const generated = generatedDefinitions(profile, programmes, wording);
   const custom = Object.entries(entries).flatMap(([id, entry]) =>
     entry.custom ? fromCustom(id, entry.custom) : [],
   );

@@ -19,7 +19,7 @@ import type {Guideline} from './procedure';
 const {periods} = rules;
 
 /** Ids carry their year, so that another year's item starts open. */
-export const yearlyId = (key: TemplateKey, year: number) => `${key}-${year}`;
+const yearlyId = (key: TemplateKey, year: number) => `${key}-${year}`;
 
 const guideline = (
   key: TemplateKey,

@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {IconButton} from '../../components/basics/Button';
+import {AfterFirstFrame} from '../../components/layout/AfterFirstFrame';
 import {Screen} from '../../components/layout/Screen';
 import {Footnote} from '../../components/layout/Section';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
@@ -46,16 +47,18 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
       footer={<StatusActions procedure={procedure} />}>
       <DetailNotices procedure={procedure} />
       <WhenAndWhere procedure={procedure} />
-      <Papers procedure={procedure} />
-      {template && (
-        <>
-          <Overlooked template={template} />
-          <FollowUps template={template} />
-        </>
-      )}
-      <NoteSection procedure={procedure} />
-      {template && <SmallPrint template={template} />}
-      <Footnote text={t('disclaimers.footer')} />
+      <AfterFirstFrame>
+        <Papers procedure={procedure} />
+        {template && (
+          <>
+            <Overlooked template={template} />
+            <FollowUps template={template} />
+          </>
+        )}
+        <NoteSection procedure={procedure} />
+        {template && <SmallPrint template={template} />}
+        <Footnote text={t('disclaimers.footer')} />
+      </AfterFirstFrame>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {Bullet} from '../../components/basics/Bullet';
 import {Card, CardGroup} from '../../components/basics/Card';
 import {Disclosure} from '../../components/basics/Disclosure';
@@ -39,7 +40,7 @@ export function Papers({procedure}: {procedure: Procedure}) {
   );
 }
 
-export function Overlooked({template}: Props) {
+export const Overlooked = memo(function Overlooked({template}: Props) {
   const {t, language} = useWording();
   const points = fitted(template.overlooked, useHomeSelector(selectFacts));
   return (
@@ -60,9 +61,9 @@ export function Overlooked({template}: Props) {
       </Section>
     )
   );
-}
+});
 
-export function FollowUps({template}: Props) {
+export const FollowUps = memo(function FollowUps({template}: Props) {
   const {t, language} = useWording();
   const navigation = useNavigation();
   const followUps = fitted(template.followUps, useHomeSelector(selectFacts));
@@ -88,9 +89,9 @@ export function FollowUps({template}: Props) {
       </Section>
     )
   );
-}
+});
 
-export function SmallPrint({template}: Props) {
+export const SmallPrint = memo(function SmallPrint({template}: Props) {
   const {t, language} = useWording();
   return (
     <CardGroup>
@@ -102,4 +103,4 @@ export function SmallPrint({template}: Props) {
       </Disclosure>
     </CardGroup>
   );
-}
+});

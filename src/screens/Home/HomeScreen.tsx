@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/basics/Button';
-import {Text} from '../../components/basics/Text';
 import {ListScreen} from '../../components/layout/Screen';
 import {Footnote, SectionHeading} from '../../components/layout/Section';
 import {BannerNotice} from '../../components/procedures/BannerNotice';
@@ -21,11 +20,7 @@ export function HomeScreen() {
     <ListScreen
       tab
       title={t('appName')}
-      trailing={
-        <Text size="small" ink="onHeader">
-          {fullDay(today)}
-        </Text>
-      }
+      aside={fullDay(today)}
       summary={<NearestCard />}
       above={banner && <BannerNotice banner={banner} />}
       items={rows}

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {Text} from '../../components/basics/Text';
 import {Screen} from '../../components/layout/Screen';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {deductionFor, deductionGapOf} from '../../domain/deduction';
@@ -20,14 +19,10 @@ export function TimelineScreen() {
     <Screen
       tab
       title={t('tabs.Timeline')}
-      trailing={
-        <Text size="small" ink="onHeader">
-          {t('format.yearRange', {
-            from: firstYearOf(profile),
-            to: lastYearOf(profile),
-          })}
-        </Text>
-      }
+      aside={t('format.yearRange', {
+        from: firstYearOf(profile),
+        to: lastYearOf(profile),
+      })}
       summary={
         <HeadlineCard
           headline={

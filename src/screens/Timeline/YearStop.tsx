@@ -1,4 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {shallowEqual} from 'react-redux';
 import {Card} from '../../components/basics/Card';
 import {Chip} from '../../components/basics/Chip';
 import {chevron} from '../../components/basics/Row';
@@ -27,12 +29,30 @@ function stateOf(
   return past && !procedures.some(isOpen) ? 'done' : 'ahead';
 }
 
+interface Props extends Omit<TimelineYear, 'procedures'> {
+  state: StopState;
+  open: number;
+  last: boolean;
+}
+
 export function YearStop({year, last}: {year: TimelineYear; last: boolean}) {
-  const {t, counted} = useWording();
-  const navigation = useNavigation();
-  const {number, calendarYear, milestones, procedures} = year;
+  const {procedures, ...rest} = year;
   const state = stateOf(year, useToday());
   const open = procedures.filter(isOpen).length;
+  return <YearCard {...rest} {...{state, open, last}} />;
+}
+
+// Each edit rebuilds the timeline, but leaves most years as they were.
+const YearCard = memo(
+  YearCardContent,
+  ({milestones, ...before}, {milestones: next, ...after}) =>
+    shallowEqual(before, after) && shallowEqual(milestones, next),
+);
+
+function YearCardContent(props: Props) {
+  const {number, calendarYear, milestones, state, open, last} = props;
+  const {t, counted} = useWording();
+  const navigation = useNavigation();
   const aside = [
     calendarYear && eraYear(calendarYear),
     state === 'current' && t('timeline.thisYear'),
