@@ -39,6 +39,8 @@ try {
   if (settings.sample) {
     await install(settings.sample, services);
   }
+  // A phone has its fonts at once. Here, text would be invisible until they load.
+  await Promise.all([...document.fonts].map(font => font.load()));
   root.render(<Preview services={services} />);
 } catch (error) {
   root.render(
