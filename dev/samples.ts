@@ -13,6 +13,11 @@ type Sample = Partial<Omit<HomeRecord, 'profile'>> & {profile: NewProfile};
 const entry = (fields: Partial<Entry>): Entry => ({...BLANK_ENTRY, ...fields});
 const submitted = (submittedAt: string) =>
   entry({status: 'submitted', submittedAt});
+const keptIn = (location: string) => ({
+  stored: true,
+  location,
+  updatedAt: '2027-01-03T01:00:00.000Z',
+});
 
 const SAMPLES = {
   'custom-built': {
@@ -27,6 +32,10 @@ const SAMPLES = {
       giftYear: 2026,
     },
     programmes: ['miraiEco2026New'],
+    certificates: {
+      registrationNotice: keptIn('書斎の耐火金庫'),
+      energyCertificate: keptIn('住宅書類のファイル'),
+    },
     procedures: {
       'subsidy-miraiEco2026New-application': submitted('2026-08-20'),
       'subsidy-miraiEco2026New-completionReport': entry({

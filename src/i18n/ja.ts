@@ -364,7 +364,7 @@ export const ja: Texts<typeof en> = {
     noReminders: 'この期限の通知は届きません。',
     note: 'メモ',
     noteExample: '例：窓口で聞いたこと',
-    privacy: '住所、金額、登記識別情報の符号は入力しないでください。',
+    privacy: '住所、金額、登記識別情報は入力しないでください。',
     ifLate: '今からでも間に合うか、提出先に早めにお問い合わせください。',
     delete: 'この期限を削除',
     deleteTitle: 'この期限を削除しますか',

@@ -36,10 +36,9 @@ export function readBackup(text: string): Reading<Restorable> {
   const json = text.trim();
   const parsed = parseJson(json);
   if (parsed === undefined) {
-    const looksCutOff = OPENING.startsWith(
-      json.replace(/\s/g, '').slice(0, OPENING.length),
-    );
-    return {problem: looksCutOff ? 'truncated' : 'foreign'};
+    const bare = json.replace(/\s/g, '');
+    const wasOurs = bare.includes(OPENING) || OPENING.startsWith(bare);
+    return {problem: wasOurs ? 'truncated' : 'foreign'};
   }
   const {app, format} = Object(parsed);
   if (app !== APP) {

@@ -46,7 +46,7 @@ const each = (keys: readonly string[], field: (key: string) => Schema) =>
 const names = array(string().required()).required();
 
 export const timestamp = string()
-  .datetime()
+  .datetime({allowOffset: true})
   .required()
   .test('real', text => !Number.isNaN(Date.parse(text)));
 
