@@ -75,7 +75,7 @@ export class App {
   async pickDate(label, day, done = 'Done') {
     await this.page.getByRole('button', {name: `${label}: `}).click();
     const picker = this.role('dialog', label);
-    await picker.getByLabel(label).fill(day);
+    await picker.getByLabel(label, {exact: true}).fill(day);
     await picker.getByRole('button', {name: done}).click();
   }
 
