@@ -1,5 +1,5 @@
 import type {Day, HouseType} from '../data/vocabulary';
-import {isNew} from './home';
+import {energyCategoryOf, isNew} from './home';
 import {DEFAULT_FACTS, type HomeFacts} from './household';
 
 /** The profile form's values: the facts, with room for "not answered yet". */
@@ -33,6 +33,7 @@ export function answersFrom(home: HomeFacts): ProfileAnswers {
   const undated = isNew(home) && home.longTermExcellent ? 'atHandover' : null;
   return {
     ...home,
+    energyCategory: energyCategoryOf(home),
     completion: home.completionDate ? 'earlier' : undated,
     giftReceived: home.giftYear !== null,
     acquisitionTaxDate: null,

@@ -253,7 +253,7 @@ export const en = {
   home: {
     nextIn: 'Next deadline in',
     next: 'Next deadline',
-    whatNow: 'see what to do now',
+    whatNow: 'what to do now',
     caughtUp: 'All caught up',
     stillUndated_one: '{{count}} item still needs a date.',
     stillUndated_other: '{{count}} items still need a date.',

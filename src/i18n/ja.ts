@@ -259,7 +259,7 @@ export const ja: Texts<typeof en> = {
     nextIn: '次の期限まで',
     next: '次の期限',
     whatNow: '対処方法を見る',
-    caughtUp: '期限のある手続きは済みました',
+    caughtUp: '残っている期限はありません',
     stillUndated: '日付が未入力の手続きが{{count}}件あります。',
     nothingLeft: '来年以降の予定は年表で確認できます。',
     paths: '進み具合',

@@ -75,7 +75,7 @@ export const fixedColors = {
   headerWash: 'rgba(255, 255, 255, 0.2)',
   headerProgress: '#34D399',
   positive: '#059669',
-  scrim: 'rgba(15, 18, 34, 0.6)',
+  scrim: 'rgba(2, 3, 10, 0.62)',
   cardShadow: '0 1px 3px rgba(15, 18, 34, 0.08)',
   floatingShadow: '0 4px 12px rgba(49, 46, 129, 0.35)',
 };

@@ -6,6 +6,7 @@ export const fonts = {regular: 'NotoSansJP-Regular', bold: 'NotoSansJP-Bold'};
 
 export const textSizes = {
   count: {fontSize: 76, lineHeight: 88},
+  word: {fontSize: 52, lineHeight: 76},
   figure: {fontSize: 36, lineHeight: 46},
   title: {fontSize: 24, lineHeight: 34},
   large: {fontSize: 20, lineHeight: 28},

@@ -26,6 +26,7 @@ test('an owner who has moved in is left with only the declaration', async ({
   const paper = app.role('checkbox', /^Family register certificate/);
   await app.tap(/^Gather the papers/);
   await paper.click();
+  await app.tap('Close');
   await app.tap(DECLARE);
   await expect(app.heading('Gift declaration')).toBeVisible();
   await expect(paper).toBeChecked();

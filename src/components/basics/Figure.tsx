@@ -12,7 +12,10 @@ interface Props {
 export function Figure({figure, unit, size}: Props) {
   return (
     <Inline wrap style={styles.figure}>
-      <Text size={size} ink="onHeader" maxFontSizeMultiplier={1.2}>
+      <Text
+        size={size === 'count' && !unit ? 'word' : size}
+        ink="onHeader"
+        maxFontSizeMultiplier={1.2}>
         {figure}
       </Text>
       <Text size={size === 'count' ? 'large' : 'small'} ink="onHeader">

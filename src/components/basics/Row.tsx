@@ -18,7 +18,7 @@ export interface RowContentProps {
 
 export const chevron = <Icon name="chevron-right" />;
 
-export function RowContent(props: RowContentProps) {
+export function RowContent(props: RowContentProps & {children?: ReactNode}) {
   const {title, details = [], bold, emblem, leading, trailing} = props;
   return (
     <Inline>
@@ -30,6 +30,7 @@ export function RowContent(props: RowContentProps) {
             {line}
           </Text>
         ))}
+        {props.children}
       </Stack>
       {trailing}
     </Inline>

@@ -1,13 +1,19 @@
 import {rules} from '../../data/rules';
 import type {CostlyDate} from '../../domain/costlyDates';
 import {useWording} from '../../hooks/useStore';
+import type {Emblem} from '../basics/Icon';
 import {Notice} from '../basics/Notice';
 import {Stack} from '../basics/Stack';
 
-const ONLY_INFORMS: CostlyDate['kind'][] = [
-  'giftRidgeRaising',
-  'giftBeforeLoanReturn',
-];
+const INFORMS: Emblem = {tone: 'blue', icon: 'info'};
+const ALARMS: Emblem = {tone: 'red', icon: 'alert-circle'};
+
+const EMBLEMS: Partial<Record<CostlyDate['kind'], Emblem>> = {
+  giftRidgeRaising: INFORMS,
+  giftBeforeLoanReturn: INFORMS,
+  giftLateHandover: ALARMS,
+  giftLateMoveIn: ALARMS,
+};
 
 export function CostlyDates({notices}: {notices: CostlyDate[]}) {
   const {t, plainDay} = useWording();
@@ -17,7 +23,7 @@ export function CostlyDates({notices}: {notices: CostlyDate[]}) {
         {notices.map(({kind, date, years}) => (
           <Notice
             key={kind}
-            {...(ONLY_INFORMS.includes(kind) && {tone: 'blue', icon: 'info'})}
+            {...EMBLEMS[kind]}
             text={t(`costly.${kind}`, {
               date: plainDay(date),
               count: years,

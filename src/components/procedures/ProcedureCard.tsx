@@ -11,24 +11,19 @@ import {
 } from '../../domain/procedures/procedure';
 import {useCountdown} from '../../hooks/useCountdown';
 import {useToday, useWording} from '../../hooks/useStore';
+import {space} from '../../styles/metrics';
 import {Card} from '../basics/Card';
+import {Chip} from '../basics/Chip';
 import {chevron, RowContent} from '../basics/Row';
-import {Stack} from '../basics/Stack';
+import {Inline, Stack} from '../basics/Stack';
 import {Text} from '../basics/Text';
 import {dateLine} from './dateLine';
 import {CATEGORY_EMBLEMS} from './emblems';
 import {StatusChip} from './StatusChip';
 
 function DaysLeft({due, overdue}: {due: Day; overdue: boolean}) {
-  return (
-    <Text
-      bold
-      size={overdue ? 'small' : 'body'}
-      ink={overdue ? 'red' : 'text'}
-      style={styles.days}>
-      {useCountdown(due).text}
-    </Text>
-  );
+  const {text} = useCountdown(due);
+  return overdue ? <Chip tone="red" label={text} /> : <Text bold>{text}</Text>;
 }
 
 interface Props {
@@ -43,6 +38,14 @@ function ProcedureCardContent({procedure}: Props) {
   const {icon, tone} = CATEGORY_EMBLEMS[procedure.category];
   const undated = isOpen(procedure) && !procedure.effectiveDueDate;
   const taxYear = procedure.guideline?.taxYear;
+  const status = (
+    <>
+      {isPending(procedure) && (
+        <DaysLeft due={procedure.effectiveDueDate} overdue={overdue} />
+      )}
+      <StatusChip procedure={procedure} />
+    </>
+  );
   return (
     <Card onPress={() => navigation.navigate('Detail', {id: procedure.id})}>
       <RowContent
@@ -53,18 +56,18 @@ function ProcedureCardContent({procedure}: Props) {
           dateLine(procedure, today, wording),
         ]}
         trailing={
-          undated ? (
+          undated || overdue ? (
             chevron
           ) : (
-            <Stack style={styles.status}>
-              {isPending(procedure) && (
-                <DaysLeft due={procedure.effectiveDueDate} overdue={overdue} />
-              )}
-              <StatusChip procedure={procedure} />
-            </Stack>
+            <Stack style={styles.beside}>{status}</Stack>
           )
-        }
-      />
+        }>
+        {overdue && (
+          <Inline gap="xs" wrap style={styles.beneath}>
+            {status}
+          </Inline>
+        )}
+      </RowContent>
     </Card>
   );
 }
@@ -75,6 +78,7 @@ export const ProcedureCard = memo(ProcedureCardContent, (before, after) =>
 );
 
 const styles = StyleSheet.create({
-  status: {alignItems: 'flex-end', maxWidth: '34%'},
-  days: {textAlign: 'right'},
+  beside: {alignItems: 'flex-end', maxWidth: '34%'},
+  // "123 days overdue" is too long to stand beside a title.
+  beneath: {paddingTop: space.xs},
 });

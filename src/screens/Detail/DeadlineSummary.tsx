@@ -57,15 +57,21 @@ function remarksOn(procedure: Procedure, wording: Wording) {
   return remarks;
 }
 
-export function DeadlineSummary({procedure}: {procedure: Procedure}) {
+export function DeadlineSummary({
+  procedure,
+  onPress,
+}: {
+  procedure: Procedure;
+  onPress?(): void;
+}) {
   const wording = useWording();
   const today = useToday();
   const due = procedure.effectiveDueDate;
   const remarks = remarksOn(procedure, wording);
   return (
-    <SummaryCard overdue={isOverdue(procedure, today)}>
+    <SummaryCard onPress={onPress} overdue={isOverdue(procedure, today)}>
       <Inline gap="xs" wrap style={styles.top}>
-        <Stack style={styles.date}>
+        <Stack fill={!due} style={styles.date}>
           <Text size="small" ink="onHeader">
             {wording.t('detail.deadline')}
           </Text>
@@ -79,6 +85,7 @@ export function DeadlineSummary({procedure}: {procedure: Procedure}) {
         {procedure.status === 'submitted' && (
           <Icon name="check-circle" ink="onHeader" size={32} />
         )}
+        {onPress && <Icon name="chevron-right" ink="onHeader" size={24} />}
       </Inline>
       {remarks.length > 0 && <SummaryDivider />}
       {remarks.map(remark => (

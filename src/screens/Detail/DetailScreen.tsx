@@ -1,14 +1,17 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {IconButton} from '../../components/basics/Button';
 import {AfterFirstFrame} from '../../components/layout/AfterFirstFrame';
 import {Screen} from '../../components/layout/Screen';
 import {Footnote} from '../../components/layout/Section';
+import {categoryShifts} from '../../domain/calendar/shifting';
+import {needsDate} from '../../domain/procedures/procedure';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {selectProcedure} from '../../store/selectors';
 import {DeadlineSummary} from './DeadlineSummary';
 import {DetailNotices} from './DetailNotices';
+import {EditDateSheet} from './EditDateSheet';
 import {FollowUps, Overlooked, Papers, SmallPrint} from './GuideSections';
 import {NoteSection} from './NoteSection';
 import {StatusActions} from './StatusActions';
@@ -18,6 +21,8 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
   const {id} = route.params;
   const {t} = useWording();
   const procedure = useHomeSelector(state => selectProcedure(state, id));
+  const [editingDate, setEditingDate] = useState(false);
+
   // An edit on a later screen, such as choosing a programme, can remove the item.
   const gone = useIsFocused() && !procedure;
   useEffect(() => {
@@ -30,6 +35,14 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
     return null;
   }
   const template = procedure.guideline?.template;
+  // A custom date that never shifts needs no override: it is simply changed.
+  const editDate = () =>
+    template || categoryShifts(procedure.category) || procedure.userOverrideDate
+      ? setEditingDate(true)
+      : navigation.navigate('DeadlineForm', {id});
+  const findDate =
+    id === 'subsidy' ? () => navigation.navigate('Subsidies') : editDate;
+
   return (
     <Screen
       title={procedure.title}
@@ -43,10 +56,15 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
           />
         )
       }
-      summary={<DeadlineSummary procedure={procedure} />}
+      summary={
+        <DeadlineSummary
+          procedure={procedure}
+          onPress={needsDate(procedure) ? findDate : undefined}
+        />
+      }
       footer={<StatusActions procedure={procedure} />}>
       <DetailNotices procedure={procedure} />
-      <WhenAndWhere procedure={procedure} />
+      <WhenAndWhere procedure={procedure} onEditDate={editDate} />
       <AfterFirstFrame>
         <Papers procedure={procedure} />
         {template && (
@@ -59,6 +77,12 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
         {template && <SmallPrint template={template} />}
         <Footnote text={t('disclaimers.footer')} />
       </AfterFirstFrame>
+      {editingDate && (
+        <EditDateSheet
+          procedure={procedure}
+          onClose={() => setEditingDate(false)}
+        />
+      )}
     </Screen>
   );
 }

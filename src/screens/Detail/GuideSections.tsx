@@ -7,7 +7,7 @@ import {Icon} from '../../components/basics/Icon';
 import {Row} from '../../components/basics/Row';
 import {Stack} from '../../components/basics/Stack';
 import {Section} from '../../components/layout/Section';
-import {PaperRow} from '../../components/procedures/PaperRow';
+import {PaperList} from '../../components/procedures/PaperList';
 import {SourceList} from '../../components/procedures/SourceList';
 import type {Template} from '../../data/types';
 import {fitted} from '../../domain/facts';
@@ -26,15 +26,7 @@ export function Papers({procedure}: {procedure: Procedure}) {
   return (
     papers.length > 0 && (
       <Section title={t('detail.bring')} badge={t('count.of', {...progress})}>
-        <CardGroup>
-          {papers.map(paper => (
-            <PaperRow
-              key={paper.key}
-              procedureId={procedure.id}
-              paper={paper}
-            />
-          ))}
-        </CardGroup>
+        <PaperList procedureId={procedure.id} papers={papers} />
       </Section>
     )
   );

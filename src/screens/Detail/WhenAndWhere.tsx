@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Bullet} from '../../components/basics/Bullet';
 import {Button} from '../../components/basics/Button';
@@ -8,7 +7,6 @@ import {RowContent} from '../../components/basics/Row';
 import {Text} from '../../components/basics/Text';
 import {Section} from '../../components/layout/Section';
 import {CATEGORY_EMBLEMS} from '../../components/procedures/emblems';
-import {categoryShifts} from '../../domain/calendar/shifting';
 import {prefectureOf} from '../../domain/home';
 import {
   isPending,
@@ -18,7 +16,6 @@ import {
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import {selectProfile} from '../../store/selectors';
 import {space} from '../../styles/metrics';
-import {EditDateSheet} from './EditDateSheet';
 
 function DateFacts({procedure}: {procedure: Procedure}) {
   const {t, language, plainDay, comma} = useWording();
@@ -66,22 +63,21 @@ function DateFacts({procedure}: {procedure: Procedure}) {
   );
 }
 
-export function WhenAndWhere({procedure}: {procedure: Procedure}) {
+export function WhenAndWhere({
+  procedure,
+  onEditDate,
+}: {
+  procedure: Procedure;
+  onEditDate(): void;
+}) {
   const {t, language, counterName} = useWording();
   const navigation = useNavigation();
-  const [editing, setEditing] = useState(false);
   const {category, guideline, templateKey} = procedure;
   const template = guideline?.template;
   const choosesProgramme = templateKey === 'subsidy';
   const wantsDate = needsDate(procedure) && !choosesProgramme;
   const openPath = (screen: 'Gift' | 'Subsidies') =>
     navigation.navigate(screen, undefined, {pop: true});
-
-  // A custom date that never shifts needs no override: it is simply changed.
-  const editDate = () =>
-    template || categoryShifts(category) || procedure.userOverrideDate
-      ? setEditing(true)
-      : navigation.navigate('DeadlineForm', {id: procedure.id});
 
   return (
     <Section title={t('detail.whenAndWhere')}>
@@ -120,16 +116,10 @@ export function WhenAndWhere({procedure}: {procedure: Procedure}) {
             variant={wantsDate ? 'primary' : 'link'}
             icon="edit-2"
             label={t('editDate.title')}
-            onPress={editDate}
+            onPress={onEditDate}
           />
         </View>
       </Card>
-      {editing && (
-        <EditDateSheet
-          procedure={procedure}
-          onClose={() => setEditing(false)}
-        />
-      )}
     </Section>
   );
 }

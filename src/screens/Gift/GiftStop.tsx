@@ -7,13 +7,12 @@ import {RowContent} from '../../components/basics/Row';
 import {Inline, Stack} from '../../components/basics/Stack';
 import {Touchable} from '../../components/basics/Touchable';
 import {RailStop} from '../../components/layout/RailStop';
-import {PaperRow} from '../../components/procedures/PaperRow';
 import type {GiftPath, GiftStep} from '../../domain/giftPath';
-import {usePapers} from '../../hooks/usePapers';
 import {useHomeSelector, useToday, useWording} from '../../hooks/useStore';
 import {selectProfile} from '../../store/selectors';
 import {stepChip, stepLines} from './describeStep';
 import {MovedInQuestion} from './MovedInQuestion';
+import {PapersSheet} from './PapersSheet';
 
 interface Props {
   path: GiftPath;
@@ -26,15 +25,13 @@ export function GiftStop({path, step, number}: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const profile = useHomeSelector(selectProfile);
-  const {papers} = usePapers(path.declaration);
-  const [expanded, setExpanded] = useState(false);
+  const [gathering, setGathering] = useState(false);
   const {name, state, procedure} = step;
   const current = step === path.current;
   const listsPapers = name === 'papers';
   const settled = state === 'done' && !listsPapers;
   const chip = <Chip {...stepChip(step, path, today, wording)} />;
-  const folded = expanded ? 'chevron-up' : 'chevron-down';
-  const leadsOn = procedure ? 'chevron-right' : 'edit-2';
+  const leadsOn = procedure || listsPapers ? 'chevron-right' : 'edit-2';
   const markers = {
     done: 'done',
     atRisk: 'risk',
@@ -43,7 +40,7 @@ export function GiftStop({path, step, number}: Props) {
 
   function open() {
     if (listsPapers) {
-      setExpanded(!expanded);
+      setGathering(true);
     } else if (procedure) {
       navigation.navigate('Detail', {id: procedure.id});
     } else {
@@ -57,9 +54,7 @@ export function GiftStop({path, step, number}: Props) {
         bold={current}
         title={wording.t(`gift.step.${name}`)}
         details={stepLines(step, profile, today, wording)}
-        trailing={
-          settled ? chip : <Icon name={listsPapers ? folded : leadsOn} />
-        }
+        trailing={settled ? chip : <Icon name={leadsOn} />}
       />
       {!settled && <Inline>{chip}</Inline>}
     </Stack>
@@ -74,27 +69,18 @@ export function GiftStop({path, step, number}: Props) {
         {settled && !procedure ? (
           summary
         ) : (
-          <Touchable
-            aria-expanded={listsPapers ? expanded : undefined}
-            onPress={open}>
-            {summary}
-          </Touchable>
-        )}
-        {expanded && (
-          <Stack>
-            {papers.map(paper => (
-              <PaperRow
-                key={paper.key}
-                procedureId={path.declaration.id}
-                paper={paper}
-              />
-            ))}
-          </Stack>
+          <Touchable onPress={open}>{summary}</Touchable>
         )}
         {name === 'moveIn' && path.asksMovedIn && procedure && (
           <MovedInQuestion procedureId={procedure.id} />
         )}
       </Card>
+      {gathering && (
+        <PapersSheet
+          declaration={path.declaration}
+          onClose={() => setGathering(false)}
+        />
+      )}
     </RailStop>
   );
 }

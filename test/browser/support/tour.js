@@ -84,8 +84,8 @@ async function custom(app, {screen, sheet, peek}) {
 
 async function paths(app, {screen, peek}) {
   await app.tap(/^Gift funds/);
-  await app.tap(/^Gather the papers/);
   await screen('Gift funds');
+  await peek(/^Gather the papers/);
   await app.tap('Back');
   await app.tap(/^Subsidies/);
   await app.tap(/^Mirai Eco Housing 2026/);

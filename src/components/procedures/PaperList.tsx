@@ -3,6 +3,7 @@ import type {Paper} from '../../data/types';
 import {useHomeSelector, useSave, useWording} from '../../hooks/useStore';
 import {edits} from '../../store/edits';
 import {selectTicks} from '../../store/selectors';
+import {CardGroup} from '../basics/Card';
 import {CheckRow} from '../inputs/Toggles';
 
 interface Props {
@@ -10,10 +11,7 @@ interface Props {
   paper: Paper;
 }
 
-export const PaperRow = memo(function PaperRow({
-  procedureId: id,
-  paper,
-}: Props) {
+const PaperRow = memo(function PaperRow({procedureId: id, paper}: Props) {
   const {language, counterName} = useWording();
   const save = useSave();
   const {key, label, hint} = paper;
@@ -29,3 +27,19 @@ export const PaperRow = memo(function PaperRow({
     />
   );
 });
+
+export function PaperList({
+  procedureId,
+  papers,
+}: {
+  procedureId: string;
+  papers: Paper[];
+}) {
+  return (
+    <CardGroup>
+      {papers.map(paper => (
+        <PaperRow key={paper.key} procedureId={procedureId} paper={paper} />
+      ))}
+    </CardGroup>
+  );
+}
