@@ -51,3 +51,7 @@ test.each([
 ])('%s moved to %s hints %j', (id, day, hints) => {
   expect(doubtsAbout(procedureOf(household(), id), day)).toEqual(hints);
 });
+
+test('a policy from February 28 is not offered a leap day', () => {
+  expect(insuranceChoices('2027-02-28')[0].date).toBe('2028-02-28');
+});
