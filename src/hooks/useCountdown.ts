@@ -4,7 +4,7 @@ import {useToday, useWording} from './useStore';
 
 /** "5 days", "Today" or "3 days overdue", whole and in its two parts. */
 export function useCountdown(due: Day) {
-  const {t, counted} = useWording();
+  const {t} = useWording();
   const days = daysBetween(useToday(), due);
   if (days === 0) {
     return {figure: t('count.today'), unit: '', text: t('count.today')};
@@ -12,7 +12,7 @@ export function useCountdown(due: Day) {
   const count = Math.abs(days);
   return {
     figure: String(count),
-    unit: counted(days < 0 ? 'count.overdueUnit' : 'count.unit', count),
-    text: counted(days < 0 ? 'count.overdue' : 'count.left', count),
+    unit: t(days < 0 ? 'count.overdueUnit' : 'count.unit', {count}),
+    text: t(days < 0 ? 'count.overdue' : 'count.left', {count}),
   };
 }

@@ -36,9 +36,18 @@ export function eraYear(year: number) {
   return `${era}${year === start ? '元' : year - start + 1}年`;
 }
 
-// The memoised phrases are those that each edit asks for by the hundred.
+// i18next is slow with no JIT, and each edit asks for the same phrases again.
+function memoisedTranslator(language: Language) {
+  const translate = i18n.getFixedT(language);
+  const lookUp = weakMapMemoize((key: ParseKeys, options: string) =>
+    translate(key, JSON.parse(options)),
+  );
+  return ((key: ParseKeys, options = {}) =>
+    lookUp(key, JSON.stringify(options))) as unknown as typeof translate;
+}
+
 function createWording(language: Language) {
-  const t = i18n.getFixedT(language);
+  const t = memoisedTranslator(language);
   const locale = language === 'ja' ? jaDates : enUS;
   const dayFormat = (pattern: string): ((day: Day) => string) =>
     weakMapMemoize((day: Day) => format(parseISO(day), pattern, {locale}));
@@ -61,12 +70,8 @@ function createWording(language: Language) {
     monthName: (month: number) =>
       format(new Date(2000, month - 1), 'MMMM', {locale}),
     year: (year: number) => t('format.year', {year, era: eraYear(year)}),
-    taxYearSuffix: weakMapMemoize((year: number): string =>
+    taxYearSuffix: (year: number) =>
       t('format.taxYearSuffix', {year, era: eraYear(year)}),
-    ),
-    counted: weakMapMemoize((key: ParseKeys, count: number): string =>
-      t(key, {count}),
-    ),
   };
 }
 

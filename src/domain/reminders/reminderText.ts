@@ -5,25 +5,25 @@ const MOST_NAMED = 5;
 
 // Titles are joined on, not interpolated, so that users' text stays text.
 function describe({procedure, about, daysLeft}: Mention, wording: Wording) {
-  const {t, counted} = wording;
+  const {t} = wording;
   if (about === 'opening') {
     return procedure.shortTitle + t('reminder.opens');
   }
   const title =
     about === 'refundLimit' ? t('reminder.refundLimit') : procedure.shortTitle;
-  return title + counted('reminder.daysLeft', daysLeft);
+  return title + t('reminder.daysLeft', {count: daysLeft});
 }
 
 function listDeadlines(mentions: Mention[], wording: Wording) {
-  const {counted, comma} = wording;
+  const {t, comma} = wording;
   const unnamed = mentions.length - MOST_NAMED;
   return (
-    counted('reminder.lead', mentions.length) +
+    t('reminder.lead', {count: mentions.length}) +
     mentions
       .slice(0, MOST_NAMED)
       .map(mention => describe(mention, wording))
       .join(comma) +
-    (unnamed > 0 ? counted('reminder.more', unnamed) : '')
+    (unnamed > 0 ? t('reminder.more', {count: unnamed}) : '')
   );
 }
 

@@ -51,7 +51,7 @@ const YearCard = memo(
 
 function YearCardContent(props: Props) {
   const {number, calendarYear, milestones, state, open, last} = props;
-  const {t, counted} = useWording();
+  const {t} = useWording();
   const navigation = useNavigation();
   const aside = [
     calendarYear && eraYear(calendarYear),
@@ -78,7 +78,7 @@ function YearCardContent(props: Props) {
           </Inline>
           {open > 0 && (
             <Text size="small" ink="muted">
-              {counted('timeline.open', open)}
+              {t('timeline.open', {count: open})}
             </Text>
           )}
           {chevron}
