@@ -20,7 +20,7 @@ export interface GiftStep {
 export interface GiftPath {
   giftYear: number;
   steps: GiftStep[];
-  /** Of the steps left, the one that is due first. */
+  /** A late declaration, or else the step left that is due first. */
   current?: GiftStep;
   progress: Progress;
   declaration: Procedure;
@@ -86,9 +86,12 @@ export function buildGiftPath(
   return {
     giftYear,
     steps,
-    current: steps
-      .filter(step => step.state !== 'done')
-      .sort((a, b) => daysBetween(b.by, a.by))[0],
+    current:
+      declare.state === 'atRisk'
+        ? declare
+        : steps
+            .filter(step => step.state !== 'done')
+            .sort((a, b) => daysBetween(b.by, a.by))[0],
     progress: progressOf(steps, step => step.state === 'done'),
     declaration,
     papers,

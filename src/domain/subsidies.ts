@@ -18,6 +18,13 @@ export const programmesFor = (home: HomeFacts) =>
 export const stepId = (programme: Programme, step: ProgrammeStep) =>
   `subsidy-${programme.id}-${step.key}`;
 
+/** Some kinds of home have an earlier last day than the programme's own. */
+export function closingDayOf(programme: Programme, facts: Facts) {
+  const offer = programme.steps.find(({key}) => key === 'application')?.offer;
+  const [own] = offer?.kind === 'fixed' ? fitted(offer.dates, facts) : [];
+  return own?.date ?? programme.applicationsClose;
+}
+
 interface OfferAnswers {
   building: BuildingType;
   countFrom: Day | null;

@@ -15,6 +15,7 @@ export const en = {
     and: ' and ',
   },
   common: {
+    checkAnswers: 'See the marked field. {{problem}}',
     back: 'Back',
     next: 'Next',
     save: 'Save',
@@ -303,6 +304,12 @@ export const en = {
     confirm_other: 'Mark {{count}} submitted',
   },
   detail: {
+    doneOn: 'Done on {{date}}',
+    doneDate: 'Date done',
+    markDone: 'Mark done',
+    onOpening: 'Opening day',
+    refundExpired:
+      "The time to claim the first year's refund ended on {{date}}. Each later year has its own five years, so ask your tax office about those.",
     deadline: 'Deadline',
     window: 'Filing window: {{from}} – {{to}}',
     shifted: 'Shifted from {{date}}: {{reasons}}',
@@ -452,6 +459,7 @@ export const en = {
     conditions: 'Main conditions',
   },
   repayment: {
+    stops: 'Stops from {{year}}, after your early repayment',
     title: 'Early repayment',
     record: 'Record an early repayment',
     why: 'A much shorter loan can end the deduction',
@@ -514,6 +522,9 @@ export const en = {
     conditions: 'Conditions to check',
   },
   subsidies: {
+    budgetPast: 'Applications may have closed early if the budget ran out.',
+    undated_one: '{{count}} step has no date yet, so it gets no reminder.',
+    undated_other: '{{count}} steps have no date yet, so they get no reminder.',
     title: 'Subsidies',
     open: 'See all subsidies',
     choose: 'Choose your programmes',
@@ -544,6 +555,7 @@ export const en = {
       'Dates can change. Your grant decision and guidance from the programme office take precedence.',
   },
   offer: {
+    markDone: 'This is already done',
     building: 'Type of building',
     detached: 'Detached',
     lowRise: 'Up to 10 floors',
@@ -679,7 +691,8 @@ export const en = {
         'The file is incomplete: it was cut off or edited. Copy the original again.',
       newer:
         'It was saved by a newer version of Sumizumi. Update the app, and try again.',
-      damaged: 'The data is damaged: “{{field}}” is missing or invalid.',
+      damaged:
+        'The data is damaged: “{{field}}” is missing or invalid. Try another backup.',
     },
   },
   unread: {
@@ -712,7 +725,6 @@ export const en = {
     prefectureDays: '{{prefecture}}: {{days}} days',
   },
   errors: {
-    checkAnswers: 'Check the answers marked above.',
     choiceRequired: 'Choose one.',
     prefectureRequired: 'Choose a prefecture.',
     dateRequired: 'Choose a date.',

@@ -21,7 +21,7 @@ export const ja: Texts<typeof en> = {
     plainYear: '{{year}}年',
     year: '{{year}}年（{{era}}）',
     yearRange: '{{from}}年〜{{to}}年',
-    taxYearSuffix: ' {{year}}年（{{era}}）分',
+    taxYearSuffix: ' {{year}}年({{era}})',
     range: '{{from}}〜{{to}}',
     colon: '：',
     comma: '、',
@@ -29,6 +29,7 @@ export const ja: Texts<typeof en> = {
     and: 'と',
   },
   common: {
+    checkAnswers: '入力内容をご確認ください。{{problem}}',
     back: '戻る',
     next: '次へ',
     save: '保存',
@@ -306,6 +307,12 @@ export const ja: Texts<typeof en> = {
     confirm: '{{count}}件を提出済みにする',
   },
   detail: {
+    doneOn: '{{date}}に完了',
+    doneDate: '完了日',
+    markDone: '完了にする',
+    onOpening: '受付開始日',
+    refundExpired:
+      '1年目の還付申告ができる期間は、{{date}}で終わりました。2年目以降の分は年ごとに5年間申告できますので、税務署にご相談ください。',
     deadline: '期限',
     window: '申告期間 {{from}}〜{{to}}',
     shifted: '{{reasons}}のため、{{date}}から繰り下げ',
@@ -447,6 +454,7 @@ export const ja: Texts<typeof en> = {
     conditions: '主な条件',
   },
   repayment: {
+    stops: '繰上返済により{{year}}年分から対象外',
     title: '繰上返済',
     record: '繰上返済を記録する',
     why: '返済期間が短くなると控除が終わる場合があります',
@@ -505,6 +513,8 @@ export const ja: Texts<typeof en> = {
     conditions: '確認しておきたい条件',
   },
   subsidies: {
+    budgetPast: '予算に達して、受付が早めに終了した場合があります。',
+    undated: '日付が未入力の{{count}}項目には、通知が届きません。',
     title: '補助金',
     open: '補助金の一覧を見る',
     choose: '利用する制度を選ぶ',
@@ -535,6 +545,7 @@ export const ja: Texts<typeof en> = {
       '期限は変更されることがあります。交付決定通知書や事務局の案内を優先してください。',
   },
   offer: {
+    markDone: 'すでに済んでいる',
     building: '建物の種類',
     detached: '戸建て',
     lowRise: '共同住宅（10階以下）',
@@ -664,7 +675,8 @@ export const ja: Texts<typeof en> = {
         'ファイルが途中で切れているか、書き換えられています。元のファイルをコピーし直してください。',
       newer:
         '新しいバージョンのアプリで保存されたデータです。アプリを更新してからお試しください。',
-      damaged: 'データが壊れています。「{{field}}」の内容が正しくありません。',
+      damaged:
+        'データが壊れています。「{{field}}」の内容が正しくありません。別のバックアップをお試しください。',
     },
   },
   unread: {
@@ -697,7 +709,6 @@ export const ja: Texts<typeof en> = {
     prefectureDays: '{{prefecture}}：{{days}}日',
   },
   errors: {
-    checkAnswers: '入力内容をご確認ください。',
     choiceRequired: 'どれか1つを選んでください。',
     prefectureRequired: '都道府県を選んでください。',
     dateRequired: '日付を選んでください。',

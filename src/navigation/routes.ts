@@ -11,7 +11,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Detail: {id: string};
+  Detail: {id: string; editingDate?: boolean};
   /** With an id it edits that deadline; without, the rest prefill a new one. */
   DeadlineForm: {
     id?: string;

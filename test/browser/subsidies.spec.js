@@ -57,7 +57,6 @@ test('of two programmes, one can be removed and brought back', async ({
   await app.tap('Add this programme');
   await app.tap(TOKYO);
   await app.pickDate('Issue date of the certificate (認証書)', '2026-12-11');
-  await app.tap('Use this date');
   await app.tap('Add this programme');
   await expect(miraiReport).toBeVisible();
   await expect(tokyoReport).toBeVisible();

@@ -14,7 +14,7 @@ export interface FieldProps {
   error?: ErrorKey;
 }
 
-export function FieldError({error}: {error: ErrorKey}) {
+function FieldError({error}: {error: ErrorKey}) {
   return (
     <Text role="alert" size="small" ink="red" bold>
       {useSpokenError(error)}

@@ -3,7 +3,7 @@ import {useFormikContext} from 'formik';
 import {useEffect, type ReactNode} from 'react';
 import {useWording} from '../../hooks/useStore';
 import {Button} from '../basics/Button';
-import {FieldError} from '../inputs/Field';
+import {FormProblem} from '../inputs/FormProblem';
 import {LeaveGuard} from './LeaveGuard';
 import {Screen} from './Screen';
 
@@ -33,9 +33,7 @@ export function FormScreen({title, children}: Props) {
       title={title}
       footer={
         <>
-          {form.submitCount > 0 && !form.isValid && (
-            <FieldError error="checkAnswers" />
-          )}
+          <FormProblem />
           <Button
             label={t('common.save')}
             disabled={form.isSubmitting || saved}

@@ -1,6 +1,6 @@
 import {rules} from '../../data/rules';
 import type {CostlyDate} from '../../domain/costlyDates';
-import {useWording} from '../../hooks/useStore';
+import {useToday, useWording} from '../../hooks/useStore';
 import type {Emblem} from '../basics/Icon';
 import {Notice} from '../basics/Notice';
 import {Stack} from '../basics/Stack';
@@ -17,10 +17,15 @@ const EMBLEMS: Partial<Record<CostlyDate['kind'], Emblem>> = {
 
 export function CostlyDates({notices}: {notices: CostlyDate[]}) {
   const {t, plainDay} = useWording();
+  const today = useToday();
+  // Advice to act by a day is of no use after it.
+  const current = notices.filter(
+    ({kind, date}) => EMBLEMS[kind] !== INFORMS || date >= today,
+  );
   return (
-    notices.length > 0 && (
+    current.length > 0 && (
       <Stack gap="sm">
-        {notices.map(({kind, date, years}) => (
+        {current.map(({kind, date, years}) => (
           <Notice
             key={kind}
             {...EMBLEMS[kind]}

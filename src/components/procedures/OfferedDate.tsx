@@ -36,6 +36,15 @@ export function OfferedDate({offer, onAccept}: Props) {
   const date = offeredDate(offer, {building, countFrom}, facts);
   const accepted = {userOverrideDate: date, unconfirmed: !offer.confirmed};
 
+  // Giving the day to count from is answer enough, unless the result is past.
+  function count(from: Day) {
+    setCountFrom(from);
+    const counted = offeredDate(offer, {building, countFrom: from}, facts);
+    if (counted && counted >= today) {
+      onAccept({...accepted, userOverrideDate: counted});
+    }
+  }
+
   return (
     <Stack gap="md">
       {offer.kind === 'byBuilding' && (
@@ -54,7 +63,7 @@ export function OfferedDate({offer, onAccept}: Props) {
           label={offer.from[language]}
           help={date ? undefined : t('offer.countedHelp')}
           value={countFrom}
-          onChange={setCountFrom}
+          onChange={count}
         />
       )}
       {date !== null && (

@@ -2,6 +2,7 @@ import {isOpen, type Procedure} from '../../domain/procedures/procedure';
 import {usePapers} from '../../hooks/usePapers';
 import {useWording} from '../../hooks/useStore';
 import {Chip} from '../basics/Chip';
+import {statusWord} from './closingWords';
 
 export function StatusChip({procedure}: {procedure: Procedure}) {
   const {t} = useWording();
@@ -11,7 +12,7 @@ export function StatusChip({procedure}: {procedure: Procedure}) {
   ) : (
     <Chip
       tone={procedure.status === 'submitted' ? 'green' : 'grey'}
-      label={t(`status.${procedure.status}`)}
+      label={t(statusWord(procedure))}
     />
   );
 }

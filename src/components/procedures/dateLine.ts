@@ -1,6 +1,7 @@
 import type {Day} from '../../data/vocabulary';
 import {isOpen, type Procedure} from '../../domain/procedures/procedure';
 import type {Wording} from '../../i18n/wording';
+import {closingWords} from './closingWords';
 
 export function missingDate(procedure: Procedure, {t, language}: Wording) {
   const prompt = isOpen(procedure) && procedure.guideline?.template.datePrompt;
@@ -13,7 +14,7 @@ export function dateLine(procedure: Procedure, today: Day, wording: Wording) {
   const {effectiveDueDate, shifted, unconfirmed, submittedAt} = procedure;
   if (!effectiveDueDate) {
     return submittedAt
-      ? t('detail.submittedOn', {date: nearDay(submittedAt, today)})
+      ? t(closingWords(procedure).on, {date: nearDay(submittedAt, today)})
       : missingDate(procedure, wording);
   }
   return [

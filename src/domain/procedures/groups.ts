@@ -2,6 +2,7 @@ import type {Day} from '../../data/vocabulary';
 import {inYear, monthDayOf, plusDays, yearOf} from '../calendar/days';
 import {
   byDate,
+  isOverdue,
   isPending,
   needsDate,
   type DatedProcedure,
@@ -70,3 +71,14 @@ export const needingDate = (procedures: Procedure[], today: Day) =>
       ({guideline}) =>
         !guideline?.taxYear || guideline.taxYear === yearOf(today),
     );
+
+/** What a late installer may have done already: past years have no dates. */
+export const openButPast = (procedures: Procedure[], today: Day) =>
+  procedures
+    .filter(
+      procedure =>
+        isOverdue(procedure, today) ||
+        (needsDate(procedure) &&
+          (procedure.guideline?.taxYear ?? Infinity) < yearOf(today)),
+    )
+    .sort(byDate);

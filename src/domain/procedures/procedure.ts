@@ -50,6 +50,12 @@ export const needsDate = (procedure: Procedure) =>
   procedure.effectiveDueDate === null &&
   !procedure.guideline?.step?.openEnded;
 
+/** Something that happens, and so is done rather than submitted. */
+export const isEvent = ({templateKey, guideline}: Procedure) =>
+  templateKey === 'giftRidgeRaising' ||
+  templateKey === 'giftMoveIn' ||
+  Boolean(guideline?.step?.openEnded);
+
 const UNDATED_LAST = '9999';
 
 export function byDate(a: Procedure, b: Procedure) {

@@ -6,6 +6,7 @@ import {CheckRow} from '../../components/inputs/Toggles';
 import {ListScreen} from '../../components/layout/Screen';
 import {dateLine} from '../../components/procedures/dateLine';
 import {withMember} from '../../domain/lists';
+import {openButPast} from '../../domain/procedures/groups';
 import {
   useHomeSelector,
   useSave,
@@ -14,14 +15,14 @@ import {
 } from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {edits} from '../../store/edits';
-import {selectGroups} from '../../store/selectors';
+import {selectProcedures} from '../../store/selectors';
 
 export function CatchUpScreen({navigation}: ScreenProps<'CatchUp'>) {
   const wording = useWording();
   const {t} = wording;
   const today = useToday();
   const save = useSave();
-  const {overdue} = useHomeSelector(selectGroups);
+  const past = openButPast(useHomeSelector(selectProcedures), today);
   const [chosen, setChosen] = useState<string[]>([]);
 
   async function close() {
@@ -36,7 +37,7 @@ export function CatchUpScreen({navigation}: ScreenProps<'CatchUp'>) {
     <ListScreen
       title={t('banners.catchUp.title')}
       above={<Text ink="muted">{t('catchUp.intro')}</Text>}
-      items={overdue}
+      items={past}
       keyOf={({id}) => id}
       renderItem={procedure => (
         <CardGroup>

@@ -32,7 +32,8 @@ export function DeductionScreen({navigation}: ScreenProps<'Deduction'>) {
             title={t(`houseType.${profile.houseType}.label`)}
             details={[
               t(`energy.${energyCategoryOf(profile)}.label`),
-              t('deduction.firstYear', {year: year(firstYearOf(profile))}),
+              hasLoan(profile) &&
+                t('deduction.firstYear', {year: year(firstYearOf(profile))}),
             ]}
             onPress={() => navigation.navigate('EditProfile')}
           />

@@ -7,7 +7,12 @@ import {
   SummaryCard,
   SummaryDivider,
 } from '../../components/layout/SummaryCard';
-import {deductionFor, deductionGapOf} from '../../domain/deduction';
+import {yearOf} from '../../domain/calendar/days';
+import {
+  deductionFor,
+  deductionGapOf,
+  endingRepaymentOf,
+} from '../../domain/deduction';
 import {firstYearOf} from '../../domain/home';
 import type {Profile} from '../../domain/household';
 import {useWording} from '../../hooks/useStore';
@@ -38,6 +43,7 @@ export function DeductionSummary({profile}: {profile: Profile}) {
       />
     </Stack>
   );
+  const repaid = endingRepaymentOf(profile);
   const addOn = deduction.familyAddOnManYen;
   return (
     <SummaryCard>
@@ -46,6 +52,13 @@ export function DeductionSummary({profile}: {profile: Profile}) {
         {figure('limit', deduction.loanLimitManYen)}
       </Inline>
       <SummaryDivider />
+      {repaid !== null && (
+        <Bullet
+          icon="flag"
+          ink="onHeader"
+          text={t('repayment.stops', {year: yearOf(repaid)})}
+        />
+      )}
       {profile.childOrYoungCouple && (
         <Bullet
           icon="users"

@@ -4,6 +4,10 @@ import {Icon, type IconName} from '../../components/basics/Icon';
 import {Inline, Stack} from '../../components/basics/Stack';
 import {Text} from '../../components/basics/Text';
 import {SummaryCard, SummaryDivider} from '../../components/layout/SummaryCard';
+import {
+  closingWords,
+  statusWord,
+} from '../../components/procedures/closingWords';
 import {Countdown} from '../../components/procedures/Countdown';
 import {missingDate} from '../../components/procedures/dateLine';
 import {shiftToOpenDay} from '../../domain/calendar/shifting';
@@ -25,8 +29,8 @@ function remarksOn(procedure: Procedure, wording: Wording) {
     add(
       status === 'submitted' ? 'check' : 'minus-circle',
       submittedAt
-        ? t('detail.submittedOn', {date: fullDay(submittedAt)})
-        : t(`status.${status}`),
+        ? t(closingWords(procedure).on, {date: fullDay(submittedAt)})
+        : t(statusWord(procedure)),
     );
   }
   if (guideline?.opensOn && standardDate) {

@@ -1,14 +1,11 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Notice} from '../../components/basics/Notice';
 import {CostlyDates} from '../../components/procedures/CostlyDates';
+import {OverdueNotice} from '../../components/procedures/OverdueNotice';
 import {yearOf} from '../../domain/calendar/days';
 import {costlyGiftDates, costlyLoanDates} from '../../domain/costlyDates';
 import {deductionFor} from '../../domain/deduction';
-import {
-  isOpen,
-  isOverdue,
-  type Procedure,
-} from '../../domain/procedures/procedure';
+import {isOpen, type Procedure} from '../../domain/procedures/procedure';
 import {
   useHomeSelector,
   useSaveEntry,
@@ -37,18 +34,19 @@ function CompanyDeadlinePrompt() {
       action={{
         label,
         onPress: () =>
-          navigation.dispatch(StackActions.push('Detail', {id: next.id})),
+          navigation.dispatch(
+            StackActions.push('Detail', {id: next.id, editingDate: true}),
+          ),
       }}
     />
   ) : null;
 }
 
 export function DetailNotices({procedure}: {procedure: Procedure}) {
-  const {t, language} = useWording();
-  const today = useToday();
+  const {t} = useWording();
   const profile = useHomeSelector(selectProfile);
   const saveEntry = useSaveEntry(procedure.id);
-  const {templateKey, guideline, status} = procedure;
+  const {templateKey, status} = procedure;
 
   if (!isOpen(procedure)) {
     return (
@@ -58,14 +56,7 @@ export function DetailNotices({procedure}: {procedure: Procedure}) {
   }
   return (
     <>
-      {isOverdue(procedure, today) && (
-        <Notice
-          tone="red"
-          icon="alert-circle"
-          title={t('detail.passed')}
-          text={guideline?.template.ifLate[language] ?? t('custom.ifLate')}
-        />
-      )}
+      <OverdueNotice procedure={procedure} />
       {procedure.unconfirmed && (
         <Notice
           text={t('offer.unconfirmedHelp')}

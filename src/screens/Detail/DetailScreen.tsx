@@ -21,7 +21,7 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
   const {id} = route.params;
   const {t} = useWording();
   const procedure = useHomeSelector(state => selectProcedure(state, id));
-  const [editingDate, setEditingDate] = useState(false);
+  const [editingDate, setEditingDate] = useState(route.params.editingDate);
 
   // An edit on a later screen, such as choosing a programme, can remove the item.
   const gone = useIsFocused() && !procedure;

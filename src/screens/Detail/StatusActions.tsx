@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Button} from '../../components/basics/Button';
 import {ButtonRow} from '../../components/basics/ButtonRow';
 import {ConfirmSheet} from '../../components/layout/ConfirmSheet';
+import {closingWords} from '../../components/procedures/closingWords';
 import type {Day} from '../../data/vocabulary';
 import type {Status} from '../../domain/household';
 import {isOpen, type Procedure} from '../../domain/procedures/procedure';
@@ -47,12 +48,13 @@ export function StatusActions({procedure}: {procedure: Procedure}) {
           }
         />
         <Button
-          label={t('detail.markSubmitted')}
+          label={t(closingWords(procedure).action)}
           onPress={() => setAsking('submitted')}
         />
       </ButtonRow>
       {asking === 'submitted' && (
         <SubmitSheet
+          procedure={procedure}
           onSubmit={day => setStatus('submitted', day)}
           onClose={close}
         />

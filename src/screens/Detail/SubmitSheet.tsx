@@ -2,23 +2,27 @@ import {useState} from 'react';
 import {Button} from '../../components/basics/Button';
 import {DateField} from '../../components/inputs/DateField';
 import {Sheet} from '../../components/layout/Sheet';
+import {closingWords} from '../../components/procedures/closingWords';
 import type {Day} from '../../data/vocabulary';
+import type {Procedure} from '../../domain/procedures/procedure';
 import {submissionProblem} from '../../domain/validation/forms';
 import {useToday, useWording} from '../../hooks/useStore';
 
 interface Props {
+  procedure: Procedure;
   onSubmit(day: Day): void;
   onClose(): void;
 }
 
-export function SubmitSheet({onSubmit, onClose}: Props) {
+export function SubmitSheet({procedure, onSubmit, onClose}: Props) {
   const {t} = useWording();
   const today = useToday();
   const [day, setDay] = useState(today);
+  const words = closingWords(procedure);
   const error = submissionProblem(day, today);
   return (
     <Sheet
-      title={t('detail.markSubmitted')}
+      title={t(words.action)}
       onClose={onClose}
       footer={
         <Button
@@ -29,7 +33,7 @@ export function SubmitSheet({onSubmit, onClose}: Props) {
         />
       }>
       <DateField
-        label={t('detail.submissionDate')}
+        label={t(words.date)}
         value={day}
         error={error}
         onChange={setDay}

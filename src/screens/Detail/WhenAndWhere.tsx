@@ -9,11 +9,12 @@ import {Section} from '../../components/layout/Section';
 import {CATEGORY_EMBLEMS} from '../../components/procedures/emblems';
 import {prefectureOf} from '../../domain/home';
 import {
+  isOverdue,
   isPending,
   needsDate,
   type Procedure,
 } from '../../domain/procedures/procedure';
-import {useHomeSelector, useWording} from '../../hooks/useStore';
+import {useHomeSelector, useToday, useWording} from '../../hooks/useStore';
 import {selectProfile} from '../../store/selectors';
 import {space} from '../../styles/metrics';
 
@@ -22,11 +23,15 @@ function DateFacts({procedure}: {procedure: Procedure}) {
   const profile = useHomeSelector(selectProfile);
   const prefecture = prefectureOf(profile.prefectureCode);
   const {guideline, templateKey, reminderOffsets} = procedure;
-  const offsets = [...reminderOffsets]
-    .sort((a, b) => b - a)
-    .map(count => t('custom.offset', {count}))
+  const offsets = [
+    ...(guideline?.opensOn ? [t('detail.onOpening')] : []),
+    ...[...reminderOffsets]
+      .sort((a, b) => b - a)
+      .map(count => t('custom.offset', {count})),
+  ]
     .join(comma)
     .toLowerCase();
+  const overdue = isOverdue(procedure, useToday());
   return (
     <>
       {templateKey === 'acquisitionTax' && prefecture?.source && (
@@ -50,7 +55,7 @@ function DateFacts({procedure}: {procedure: Procedure}) {
           })}
         />
       )}
-      {isPending(procedure) && profile.notificationsOn && (
+      {isPending(procedure) && !overdue && profile.notificationsOn && (
         <Bullet
           icon={offsets ? 'bell' : 'bell-off'}
           ink="muted"

@@ -7,6 +7,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Footnote, Section} from '../../components/layout/Section';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {CostlyDates} from '../../components/procedures/CostlyDates';
+import {OverdueNotice} from '../../components/procedures/OverdueNotice';
 import {rules} from '../../data/rules';
 import {costlyGiftDates} from '../../domain/costlyDates';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
@@ -40,6 +41,7 @@ export function GiftScreen() {
         />
       }>
       <Stack gap="sm">
+        <OverdueNotice procedure={path.declaration} />
         {path.declaration.status === 'submitted' ? (
           <Notice tone="green" icon="check-circle" text={t('gift.filed')} />
         ) : (

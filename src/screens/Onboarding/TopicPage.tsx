@@ -3,7 +3,7 @@ import {useRef} from 'react';
 import {useWindowDimensions, type ScrollView} from 'react-native';
 import {Button} from '../../components/basics/Button';
 import {ButtonRow} from '../../components/basics/ButtonRow';
-import {FieldError} from '../../components/inputs/Field';
+import {FormProblem} from '../../components/inputs/FormProblem';
 import {Hero} from '../../components/layout/Hero';
 import {TOPICS, type Topic} from '../../components/profile/topics';
 import type {ProfileAnswers} from '../../domain/profileAnswers';
@@ -46,9 +46,7 @@ export function TopicPage({topic, page, onTurn}: Props) {
       top={<PageDots page={page} total={TOPICS.length} />}
       footer={
         <>
-          {checked.some(field => form.touched[field] && form.errors[field]) && (
-            <FieldError error="checkAnswers" />
-          )}
+          <FormProblem />
           <ButtonRow>
             <Button
               variant="secondary"

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Screen} from '../../components/layout/Screen';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {describeHome} from '../../components/profile/describeHome';
+import {hasLoan} from '../../domain/home';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import {selectProfile} from '../../store/selectors';
 import {AboutSettings} from './AboutSettings';
@@ -28,7 +29,7 @@ export function SettingsScreen() {
       <ReminderSettings profile={profile} />
       <DataSettings />
       <AppearanceSettings profile={profile} />
-      <DecemberSettings />
+      {hasLoan(profile) && <DecemberSettings />}
       <AboutSettings />
     </Screen>
   );

@@ -9,32 +9,26 @@ import {Text} from '../../components/basics/Text';
 import {LeaveGuard} from '../../components/layout/LeaveGuard';
 import {RailStop} from '../../components/layout/RailStop';
 import {Screen} from '../../components/layout/Screen';
-import {Section} from '../../components/layout/Section';
+import {Footnote, Section} from '../../components/layout/Section';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {SourceList} from '../../components/procedures/SourceList';
 import {BLANK_ENTRY} from '../../domain/household';
 import {programmeGuidelines} from '../../domain/procedures/guidelines';
 import {programmesById} from '../../domain/subsidies';
-import {
-  useHomeSelector,
-  useSave,
-  useToday,
-  useWording,
-} from '../../hooks/useStore';
+import {useHomeSelector, useSave, useWording} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {edits, type EntryChanges} from '../../store/edits';
 import {selectEntries, selectHousehold} from '../../store/selectors';
-import {applicationLine} from './applicationLine';
-import {StepSetup} from './StepSetup';
+import {useApplicationNotes} from './useApplicationNotes';
+import {isAnswered, StepSetup} from './StepSetup';
 
 export function AddProgrammeScreen({
   route,
   navigation,
 }: ScreenProps<'AddProgramme'>) {
   const {id} = route.params;
-  const wording = useWording();
-  const {t, language, counterName} = wording;
-  const today = useToday();
+  const {t, language, counterName} = useWording();
+  const notesOn = useApplicationNotes();
   const save = useSave();
   const recorded = useHomeSelector(selectEntries);
   const added = useHomeSelector(state =>
@@ -52,37 +46,44 @@ export function AddProgrammeScreen({
   if (!programme) {
     return null;
   }
-  const steps = programmeGuidelines(programme);
+  const application = notesOn(programme);
+  const steps = programmeGuidelines(programme).map(step => ({
+    step,
+    entry: {...BLANK_ENTRY, ...recorded[step.id], ...entries[step.id]},
+  }));
+  const undated = steps.filter(
+    ({step, entry}) => !step.step?.openEnded && !isAnswered(entry),
+  ).length;
   return (
     <Screen
       title={t('subsidies.add')}
       summary={
         <HeadlineCard
           icon="award"
-          above={applicationLine(programme, today, wording)}
+          above={application.closing}
           headline={programme.name[language]}
           below={counterName(programme.name)}
         />
       }
       footer={
-        <Button
-          icon="plus"
-          label={t('subsidies.addThis')}
-          onPress={() => save(edits.chooseProgramme({id, entries}))}
-        />
+        <>
+          {undated > 0 && (
+            <Footnote text={t('subsidies.undated', {count: undated})} />
+          )}
+          <Button
+            icon="plus"
+            label={t('subsidies.addThis')}
+            onPress={() => save(edits.chooseProgramme({id, entries}))}
+          />
+        </>
       }>
       <Stack gap="sm">
         <Text>{programme.summary[language]}</Text>
-        <Bullet icon="clock" ink="muted" text={t('subsidies.budget')} />
+        <Bullet icon="clock" ink="muted" text={application.budget} />
       </Stack>
       <Section title={t('subsidies.steps')}>
         <View>
-          {steps.map((step, index) => {
-            const entry = {
-              ...BLANK_ENTRY,
-              ...recorded[step.id],
-              ...entries[step.id],
-            };
+          {steps.map(({step, entry}, index) => {
             const whileOpen = entry.userOverrideDate ? 'current' : 'ahead';
             return (
               <RailStop

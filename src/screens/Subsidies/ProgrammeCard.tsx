@@ -21,6 +21,7 @@ import {useCertificate} from '../../hooks/useCertificate';
 import {useSave, useToday, useWording} from '../../hooks/useStore';
 import {edits} from '../../store/edits';
 import {space} from '../../styles/metrics';
+import {useApplicationNotes} from './useApplicationNotes';
 
 function StepRow({step}: {step: Procedure}) {
   const wording = useWording();
@@ -55,6 +56,7 @@ interface Props {
 export function ProgrammeCard({programme, steps}: Props) {
   const {t, language, counterName} = useWording();
   const save = useSave();
+  const notesOn = useApplicationNotes();
   const decision = useCertificate('subsidyDecision');
   const [removing, setRemoving] = useState(false);
   const progress = closedProgress(steps);
@@ -72,7 +74,7 @@ export function ProgrammeCard({programme, steps}: Props) {
             ]}
           />
           <ProgressBar {...progress} />
-          <Bullet icon="clock" ink="muted" text={t('subsidies.budget')} />
+          <Bullet icon="clock" ink="muted" text={notesOn(programme).budget} />
         </Stack>
         {steps.map(step => (
           <StepRow key={step.id} step={step} />

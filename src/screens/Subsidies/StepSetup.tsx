@@ -16,6 +16,9 @@ interface Props {
   onChange(change: Partial<Entry>): void;
 }
 
+export const isAnswered = (entry: Entry) =>
+  entry.status !== 'open' || entry.userOverrideDate !== null;
+
 function Answer({entry, onChange}: Props) {
   const {t, fullDay} = useWording();
   const {status, userOverrideDate: date} = entry;
@@ -68,10 +71,13 @@ function Question({guideline: {step, template}, onChange}: Props) {
 }
 
 export function StepSetup(props: Props) {
-  const {language} = useWording();
+  const {t, language} = useWording();
   const {guideline, entry} = props;
   const {title, whenAndWhere} = guideline.template;
-  const answered = entry.status !== 'open' || entry.userOverrideDate !== null;
+  const answered = isAnswered(entry);
+  // A step with a set date asks this by itself, once the date is past.
+  const hasSetDate =
+    guideline.step?.offer && guideline.step.offer.kind !== 'counted';
   return (
     <Card>
       <RowContent
@@ -83,6 +89,14 @@ export function StepSetup(props: Props) {
         <Answer {...props} />
       ) : (
         !guideline.step?.openEnded && <Question {...props} />
+      )}
+      {!answered && !hasSetDate && (
+        <Button
+          variant="link"
+          icon="check"
+          label={t('offer.markDone')}
+          onPress={() => props.onChange({status: 'submitted'})}
+        />
       )}
     </Card>
   );

@@ -22,8 +22,8 @@ import {
   selectProgrammes,
   selectSubsidySteps,
 } from '../../store/selectors';
-import {applicationLine} from './applicationLine';
 import {ProgrammeCard} from './ProgrammeCard';
+import {useApplicationNotes} from './useApplicationNotes';
 
 const plus = <Icon name="plus-circle" ink="accent" />;
 
@@ -31,6 +31,7 @@ export function SubsidiesScreen({navigation}: ScreenProps<'Subsidies'>) {
   const wording = useWording();
   const {t, language, counterName} = wording;
   const today = useToday();
+  const notesOn = useApplicationNotes();
   const saveGeneralItem = useSaveEntry('subsidy');
   const chosen = useHomeSelector(selectProgrammes);
   const steps = useHomeSelector(selectSubsidySteps);
@@ -90,7 +91,7 @@ export function SubsidiesScreen({navigation}: ScreenProps<'Subsidies'>) {
               title={programme.name[language]}
               details={[
                 counterName(programme.name),
-                applicationLine(programme, today, wording),
+                notesOn(programme).closing,
               ]}
               onPress={() =>
                 navigation.navigate('AddProgramme', {id: programme.id})

@@ -2,7 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {Screen} from '../../components/layout/Screen';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
-import {deductionFor, deductionGapOf} from '../../domain/deduction';
+import {yearOf} from '../../domain/calendar/days';
+import {
+  deductionFor,
+  deductionGapOf,
+  endingRepaymentOf,
+} from '../../domain/deduction';
 import {firstYearOf, lastYearOf} from '../../domain/home';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import {selectProfile, selectTimeline} from '../../store/selectors';
@@ -15,6 +20,10 @@ export function TimelineScreen() {
   const timeline = useHomeSelector(selectTimeline);
   const years = deductionFor(profile)?.years;
   const gap = deductionGapOf(profile);
+  const repaid = endingRepaymentOf(profile);
+  const standing = repaid
+    ? t('repayment.stops', {year: yearOf(repaid)})
+    : t('deduction.estimate');
   return (
     <Screen
       tab
@@ -31,7 +40,7 @@ export function TimelineScreen() {
           below={
             gap
               ? t(`deduction.${gap}.title`, {year: firstYearOf(profile)})
-              : t('deduction.estimate')
+              : standing
           }
           onPress={() => navigation.navigate('Deduction')}
         />
