@@ -1,13 +1,13 @@
+import {useWindowDimensions} from 'react-native';
 import {themedStyles} from '../../contexts/ThemeContext';
 import {fixedColors, type Ink} from '../../styles/colors';
-import {radius, space} from '../../styles/metrics';
+import {NARROW_PHONE, radius, space} from '../../styles/metrics';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
 const INKS = {
   primary: 'onAccent',
-  floating: 'onAccent',
   secondary: 'accent',
   link: 'accent',
   danger: 'red',
@@ -41,6 +41,16 @@ export function Button({
   );
 }
 
+/** On a narrow phone it drops its label, so as to cover less of the list. */
+export function FloatingButton(props: Props & {icon: IconName}) {
+  const styles = useStyles();
+  return useWindowDimensions().width < NARROW_PHONE ? (
+    <IconButton {...props} ink="onAccent" style={styles.floating} />
+  ) : (
+    <Button {...props} style={[styles.floating, styles.extended]} />
+  );
+}
+
 export function IconButton({
   label,
   icon,
@@ -68,11 +78,12 @@ const useStyles = themedStyles(palette => ({
   primary: {backgroundColor: palette.accent},
   floating: {
     minHeight: 56,
-    paddingHorizontal: space.gutter,
+    minWidth: 56,
     borderRadius: radius.pill,
     backgroundColor: palette.accent,
     boxShadow: fixedColors.floatingShadow,
   },
+  extended: {paddingHorizontal: space.gutter},
   secondary: {
     backgroundColor: palette.card,
     borderWidth: 1,

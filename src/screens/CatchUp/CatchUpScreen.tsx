@@ -35,7 +35,7 @@ export function CatchUpScreen({navigation}: ScreenProps<'CatchUp'>) {
 
   return (
     <ListScreen
-      title={t('banners.catchUp.title')}
+      title={t('banners.catchUp.action')}
       above={<Text ink="muted">{t('catchUp.intro')}</Text>}
       items={past}
       keyOf={({id}) => id}

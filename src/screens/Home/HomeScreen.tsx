@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../components/basics/Button';
+import {FloatingButton} from '../../components/basics/Button';
 import {ListScreen} from '../../components/layout/Screen';
 import {Footnote, SectionHeading} from '../../components/layout/Section';
 import {BannerNotice} from '../../components/procedures/BannerNotice';
@@ -45,8 +45,7 @@ export function HomeScreen() {
         </>
       }
       floating={
-        <Button
-          variant="floating"
+        <FloatingButton
           icon="plus"
           label={t('custom.add')}
           onPress={() => navigation.navigate('DeadlineForm', {})}
