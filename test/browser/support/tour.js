@@ -55,7 +55,7 @@ async function onboarding(app, {screen, sheet, peek}) {
 async function home(app, {screen, peek}) {
   await screen('Overdue');
   await app.tap('Choose what is done');
-  await screen('Already done some of these?');
+  await screen('Choose what is done');
   await app.tap('Back');
   await app.row('Gift declaration').click();
   await screen('Gift declaration');
