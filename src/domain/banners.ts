@@ -1,5 +1,5 @@
 import type {Day} from '../data/vocabulary';
-import {dayInJapan, plusYears} from './calendar/days';
+import {dayOfTimestamp, plusYears} from './calendar/days';
 import type {Household} from './household';
 import {isOverdue, type Procedure} from './procedures/procedure';
 
@@ -24,7 +24,7 @@ export function bannerFor(
   if (notificationsOn && reminders !== 'working') {
     return reminders;
   }
-  const installedOn = dayInJapan(Date.parse(disclaimerAcceptedAt));
+  const installedOn = dayOfTimestamp(disclaimerAcceptedAt);
   if (
     !prompts.catchUpDismissed &&
     procedures.some(procedure => isOverdue(procedure, installedOn))

@@ -59,3 +59,12 @@ export function costlyGiftDates(home: HomeFacts): CostlyDate[] {
   ];
   return candidates.filter(candidate => candidate !== false);
 }
+
+const ADVICE: CostlyDate['kind'][] = [
+  'giftRidgeRaising',
+  'giftBeforeLoanReturn',
+];
+
+/** Advice to act by a day is of no use after it. A risk stays. */
+export const stillMatters = ({kind, date}: CostlyDate, today: Day) =>
+  !ADVICE.includes(kind) || date >= today;

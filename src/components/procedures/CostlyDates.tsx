@@ -1,5 +1,5 @@
 import {rules} from '../../data/rules';
-import type {CostlyDate} from '../../domain/costlyDates';
+import {stillMatters, type CostlyDate} from '../../domain/costlyDates';
 import {useToday, useWording} from '../../hooks/useStore';
 import type {Emblem} from '../basics/Icon';
 import {Notice} from '../basics/Notice';
@@ -18,10 +18,7 @@ const EMBLEMS: Partial<Record<CostlyDate['kind'], Emblem>> = {
 export function CostlyDates({notices}: {notices: CostlyDate[]}) {
   const {t, plainDay} = useWording();
   const today = useToday();
-  // Advice to act by a day is of no use after it.
-  const current = notices.filter(
-    ({kind, date}) => EMBLEMS[kind] !== INFORMS || date >= today,
-  );
+  const current = notices.filter(notice => stillMatters(notice, today));
   return (
     current.length > 0 && (
       <Stack gap="sm">

@@ -1,11 +1,11 @@
 import {LOAN_CLAIMS, type LoanClaim} from '../../data/vocabulary';
-import {deductionFor, transitionFor} from '../../domain/deduction';
+import {transitionFor} from '../../domain/deduction';
 import {firstYearOf, hasLoan, isNew} from '../../domain/home';
 import {LENDER_ANSWERS} from '../../domain/household';
 import {useWording} from '../../hooks/useStore';
 import type {Emblem} from '../basics/Icon';
-import {Notice} from '../basics/Notice';
 import {CardChoice, PillChoice, YesNoChoice} from '../inputs/Choices';
+import {NoDeductionNotice} from '../procedures/NoDeductionNotice';
 import {useAnswers} from './useAnswers';
 
 const EMBLEMS: Record<LoanClaim, Emblem> = {
@@ -67,12 +67,7 @@ export function LoanQuestions() {
           help={t('profile.earlyPermitHelp')}
         />
       )}
-      {home && deductionFor(home)?.years === 0 && (
-        <Notice
-          title={t('deduction.none.title')}
-          text={t('deduction.none.text')}
-        />
-      )}
+      {home && <NoDeductionNotice home={home} />}
     </>
   );
 }

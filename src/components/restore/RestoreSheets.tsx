@@ -1,4 +1,4 @@
-import {dayInJapan} from '../../domain/calendar/days';
+import {dayOfTimestamp} from '../../domain/calendar/days';
 import type {HomeRecord} from '../../domain/household';
 import type {Restorable} from '../../domain/storage/backup';
 import type {ReadFailure} from '../../domain/storage/readVersioned';
@@ -54,7 +54,7 @@ export function RestoreSheet({source, batch, onClose}: RestoreProps) {
   const current = useAppSelector(state => state.storage.household);
   const {replace, overwriteSheet} = useReplaceRecord();
   const {record, savedAt, lost} = source;
-  const date = plainDay(dayInJapan(Date.parse(savedAt)));
+  const date = plainDay(dayOfTimestamp(savedAt));
   // Data that came back only in part stays set aside, for a later release to read.
   const recovered = lost.length === 0 ? batch : undefined;
   return (

@@ -17,6 +17,8 @@ const utcDay = (instant: number): Day =>
 export const dayInJapan = (instant: number) =>
   utcDay(instant + JAPAN_OFFSET_MS);
 
+export const dayOfTimestamp = (iso: string) => dayInJapan(Date.parse(iso));
+
 /** The instant at which clocks in Japan show `time` (`HH:mm`) on `day`. */
 export const instantInJapan = (day: Day, time: string) =>
   Date.parse(`${day}T${time}:00Z`) - JAPAN_OFFSET_MS;

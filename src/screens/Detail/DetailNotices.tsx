@@ -1,10 +1,10 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {Notice} from '../../components/basics/Notice';
 import {CostlyDates} from '../../components/procedures/CostlyDates';
+import {NoDeductionNotice} from '../../components/procedures/NoDeductionNotice';
 import {OverdueNotice} from '../../components/procedures/OverdueNotice';
 import {yearOf} from '../../domain/calendar/days';
 import {costlyGiftDates, costlyLoanDates} from '../../domain/costlyDates';
-import {deductionFor} from '../../domain/deduction';
 import {isOpen, type Procedure} from '../../domain/procedures/procedure';
 import {
   useHomeSelector,
@@ -67,13 +67,10 @@ export function DetailNotices({procedure}: {procedure: Procedure}) {
         />
       )}
       {templateKey === 'firstReturn' && (
-        <CostlyDates notices={costlyLoanDates(profile)} />
-      )}
-      {templateKey === 'firstReturn' && deductionFor(profile)?.years === 0 && (
-        <Notice
-          title={t('deduction.none.title')}
-          text={t('deduction.none.text')}
-        />
+        <>
+          <CostlyDates notices={costlyLoanDates(profile)} />
+          <NoDeductionNotice home={profile} />
+        </>
       )}
       {templateKey === 'giftDeclaration' && (
         <CostlyDates notices={costlyGiftDates(profile)} />

@@ -5,7 +5,7 @@ import {Section} from '../../components/layout/Section';
 import {Sheet} from '../../components/layout/Sheet';
 import {useRestore} from '../../components/restore/useRestore';
 import type {Emblem} from '../../components/basics/Icon';
-import {dayInJapan} from '../../domain/calendar/days';
+import {dayOfTimestamp} from '../../domain/calendar/days';
 import {useAppDispatch, useAppSelector, useWording} from '../../hooks/useStore';
 import {shareExport, type ExportKind} from '../../store/transfers';
 import {DeleteAllSheet} from './DeleteAllSheet';
@@ -39,7 +39,7 @@ export function DataSettings() {
             title={t('unread.recover')}
             details={[
               t('unread.setAsideOn', {
-                date: plainDay(dayInJapan(Date.parse(batch.savedAt))),
+                date: plainDay(dayOfTimestamp(batch.savedAt)),
               }),
             ]}
             onPress={() => restore.fromSetAside(batch)}
