@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../styles/metrics';
 import {Icon, IconDisc, type Emblem} from './Icon';
-import {Inline, Stack} from './Stack';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -14,27 +13,33 @@ export interface RowContentProps {
   emblem?: Emblem;
   leading?: ReactNode;
   trailing?: ReactNode;
+  children?: ReactNode;
 }
 
 export const chevron = <Icon name="chevron-right" />;
 
-export function RowContent(props: RowContentProps & {children?: ReactNode}) {
-  const {title, details = [], bold, emblem, leading, trailing} = props;
+// Rows are most of what a screen mounts, so each has as few views as it can.
+function cellsOf(row: RowContentProps) {
+  const lines = row.details?.filter(Boolean).join('\n');
   return (
-    <Inline>
-      {emblem ? <IconDisc {...emblem} /> : leading}
-      <Stack fill>
-        <Text bold={bold}>{title}</Text>
-        {details.filter(Boolean).map((line, index) => (
-          <Text key={index} size="small" ink="muted">
-            {line}
+    <>
+      {row.emblem ? <IconDisc {...row.emblem} /> : row.leading}
+      <View style={styles.words}>
+        <Text bold={row.bold}>{row.title}</Text>
+        {lines ? (
+          <Text size="small" ink="muted">
+            {lines}
           </Text>
-        ))}
-        {props.children}
-      </Stack>
-      {trailing}
-    </Inline>
+        ) : null}
+        {row.children}
+      </View>
+      {row.trailing}
+    </>
   );
+}
+
+export function RowContent(props: RowContentProps) {
+  return <View style={styles.cells}>{cellsOf(props)}</View>;
 }
 
 /** A row of a `CardGroup` that does something when pressed. */
@@ -47,12 +52,14 @@ export function Row({
   ...control
 }: RowContentProps & TouchableProps) {
   return (
-    <Touchable style={styles.row} {...control}>
-      <RowContent {...{title, details, emblem, leading, trailing}} />
+    <Touchable style={[styles.cells, styles.row]} {...control}>
+      {cellsOf({title, details, emblem, leading, trailing})}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  cells: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+  words: {flex: 1},
   row: {paddingVertical: space.md},
 });

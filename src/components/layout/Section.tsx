@@ -10,18 +10,23 @@ interface HeadingProps {
 }
 
 export function SectionHeading({title, badge, urgent}: HeadingProps) {
-  return (
+  const heading = (
+    <Text
+      role="heading"
+      aria-level={2}
+      size="heading"
+      ink={urgent ? 'red' : 'text'}
+      bold>
+      {title}
+    </Text>
+  );
+  return badge ? (
     <Inline gap="sm" wrap>
-      <Text
-        role="heading"
-        aria-level={2}
-        size="heading"
-        ink={urgent ? 'red' : 'text'}
-        bold>
-        {title}
-      </Text>
-      {badge ? <Chip label={badge} tone={urgent ? 'red' : 'indigo'} /> : null}
+      {heading}
+      <Chip label={badge} tone={urgent ? 'red' : 'indigo'} />
     </Inline>
+  ) : (
+    heading
   );
 }
 
