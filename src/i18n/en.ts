@@ -325,6 +325,7 @@ export const en = {
     reminders: 'Reminders: {{offsets}}',
     bring: 'What to bring',
     overlooked: 'Easily overlooked points',
+    morePoints: 'Show {{others}} more',
     followUps: 'Add a related deadline',
     ifLate: 'If you miss the date',
     basis: 'Legal basis and sources',

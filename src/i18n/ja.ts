@@ -328,6 +328,7 @@ export const ja: Texts<typeof en> = {
     reminders: '通知：{{offsets}}',
     bring: '持ち物',
     overlooked: '見落としやすい点',
+    morePoints: 'ほか{{others}}件を表示',
     followUps: '関連する期限を追加',
     ifLate: '期限を過ぎてしまったら',
     basis: '根拠・出典',

@@ -12,8 +12,9 @@ import {selectProcedure} from '../../store/selectors';
 import {DeadlineSummary} from './DeadlineSummary';
 import {DetailNotices} from './DetailNotices';
 import {EditDateSheet} from './EditDateSheet';
-import {FollowUps, Overlooked, Papers, SmallPrint} from './GuideSections';
+import {FollowUps, Papers, SmallPrint} from './GuideSections';
 import {NoteSection} from './NoteSection';
+import {Overlooked} from './Overlooked';
 import {StatusActions} from './StatusActions';
 import {WhenAndWhere} from './WhenAndWhere';
 

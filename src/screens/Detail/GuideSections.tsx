@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {Bullet} from '../../components/basics/Bullet';
-import {Card, CardGroup} from '../../components/basics/Card';
+import {CardGroup} from '../../components/basics/Card';
 import {Disclosure} from '../../components/basics/Disclosure';
 import {Icon} from '../../components/basics/Icon';
 import {Row} from '../../components/basics/Row';
-import {Stack} from '../../components/basics/Stack';
 import {Section} from '../../components/layout/Section';
 import {PaperList} from '../../components/procedures/PaperList';
 import {SourceList} from '../../components/procedures/SourceList';
@@ -31,29 +29,6 @@ export function Papers({procedure}: {procedure: Procedure}) {
     )
   );
 }
-
-export const Overlooked = memo(function Overlooked({template}: Props) {
-  const {t, language} = useWording();
-  const points = fitted(template.overlooked, useHomeSelector(selectFacts));
-  return (
-    points.length > 0 && (
-      <Section title={t('detail.overlooked')}>
-        <Card>
-          <Stack gap="md">
-            {points.map(({text}) => (
-              <Bullet
-                key={text.en}
-                icon="alert-circle"
-                iconInk="amber"
-                text={text[language]}
-              />
-            ))}
-          </Stack>
-        </Card>
-      </Section>
-    )
-  );
-});
 
 export const FollowUps = memo(function FollowUps({template}: Props) {
   const {t, language} = useWording();
