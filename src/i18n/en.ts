@@ -671,6 +671,9 @@ export const en = {
     confirm: 'Restore',
     refused: 'Could not restore',
     unchanged: 'Nothing on this phone was changed.',
+    damagedPart:
+      'The part that holds your {{part}} is damaged. Try another backup.',
+    damagedField: 'Missing or invalid: {{field}}',
     part: {
       profile: 'profile',
       procedures: 'procedures',
@@ -692,8 +695,7 @@ export const en = {
         'The file is incomplete: it was cut off or edited. Copy the original again.',
       newer:
         'It was saved by a newer version of Sumizumi. Update the app, and try again.',
-      damaged:
-        'The data is damaged: “{{field}}” is missing or invalid. Try another backup.',
+      damaged: 'The data is damaged. Try another backup.',
     },
   },
   unread: {

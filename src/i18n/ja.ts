@@ -656,6 +656,9 @@ export const ja: Texts<typeof en> = {
     confirm: '復元する',
     refused: '復元できませんでした',
     unchanged: 'この端末の記録は変わっていません。',
+    damagedPart:
+      '「{{part}}」のデータが壊れています。別のバックアップをお試しください。',
+    damagedField: '読み取れない項目：{{field}}',
     part: {
       profile: '住まいの情報',
       procedures: '手続き',
@@ -676,8 +679,7 @@ export const ja: Texts<typeof en> = {
         'ファイルが途中で切れているか、書き換えられています。元のファイルをコピーし直してください。',
       newer:
         '新しいバージョンのアプリで保存されたデータです。アプリを更新してからお試しください。',
-      damaged:
-        'データが壊れています。「{{field}}」の内容が正しくありません。別のバックアップをお試しください。',
+      damaged: 'データが壊れています。別のバックアップをお試しください。',
     },
   },
   unread: {

@@ -2,6 +2,7 @@ import {dayOfTimestamp} from '../../domain/calendar/days';
 import type {HomeRecord} from '../../domain/household';
 import type {Restorable} from '../../domain/storage/backup';
 import type {ReadFailure} from '../../domain/storage/readVersioned';
+import {RECORD_PARTS} from '../../domain/storage/schema';
 import type {SetAside} from '../../domain/storage/setAside';
 import {LIMITS} from '../../domain/validation/fields';
 import {useAppSelector, useWording} from '../../hooks/useStore';
@@ -17,14 +18,27 @@ import {useReplaceRecord} from './useReplaceRecord';
 export function RefusalSheet(props: {failure: ReadFailure; onClose(): void}) {
   const {t} = useWording();
   const {problem, field} = props.failure;
+  const part = field
+    ?.split(/\W/)
+    .map(word => RECORD_PARTS.find(name => name === word))
+    .find(Boolean);
   return (
     <Sheet title={t('restore.refused')} onClose={props.onClose}>
       <Notice
         tone="red"
         icon="alert-circle"
-        text={t(`restore.problem.${problem}`, {...LIMITS, field})}
+        text={
+          part
+            ? t('restore.damagedPart', {part: t(`restore.part.${part}`)})
+            : t(`restore.problem.${problem}`, LIMITS)
+        }
       />
       <Text>{t('restore.unchanged')}</Text>
+      {field ? (
+        <Text size="caption" ink="muted">
+          {t('restore.damagedField', {field})}
+        </Text>
+      ) : null}
     </Sheet>
   );
 }
