@@ -21,7 +21,7 @@ import {
   selectProcedures,
   type HomeState,
 } from './selectors';
-import {failed, failureCleared, onboardingLanguageChosen} from './sessionSlice';
+import {failed, failureCleared, recordDeleted} from './sessionSlice';
 import {editSaved, storageReplaced} from './storageSlice';
 import type {Thunk} from './store';
 
@@ -120,7 +120,10 @@ export const replaceRecord =
       }
       const {prompts, reminderLog} = hasHousehold(state)
         ? withReminderLog(state, now)
-        : createHousehold(record.profile, now);
+        : {
+            ...createHousehold(record.profile, now),
+            reminderLog: {savedAt: now, remindedOn: state.session.remindedOn},
+          };
       const household = {...record, prompts, reminderLog};
       const values = {
         ...setAside(unread ?? {}, now),
@@ -143,7 +146,7 @@ export const replaceRecord =
 
 export const deleteEverything =
   (): Thunk<Promise<boolean>> =>
-  (dispatch, getState, {repository, scheduler, files, inTurn}) => {
+  (dispatch, getState, {repository, scheduler, files, clock, inTurn}) => {
     dispatch(failureCleared());
     return inTurn(() =>
       dispatch(
@@ -151,8 +154,10 @@ export const deleteEverything =
           // The copies go first, so that a failure leaves the record to try again from.
           await Promise.all([files.clear(), scheduler.dismissShown()]);
           await repository.clear();
-          const language = getState().storage.household?.profile.language;
-          dispatch(onboardingLanguageChosen(language ?? 'system'));
+          const state = getState();
+          if (hasHousehold(state)) {
+            dispatch(recordDeleted(withReminderLog(state, clock.now())));
+          }
           dispatch(storageReplaced({}));
         }, 'deleteFailed'),
       ),

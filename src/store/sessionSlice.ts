@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Day} from '../data/vocabulary';
 import type {ReminderHealth} from '../domain/banners';
+import type {Household} from '../domain/household';
 import type {Reminder} from '../domain/reminders/planReminders';
 import type {Language} from '../i18n/language';
 import type {ErrorKey} from '../i18n/wording';
@@ -18,6 +19,8 @@ interface SessionState extends Surroundings {
   /** Up to this instant, the phone is known to have blocked reminders. */
   blockedUntil: number;
   reminders: Reminder[];
+  /** Outlives a deleted record, so that the next one adds none on that day. */
+  remindedOn: Day | null;
   /** A link that waits for the data and the navigator to be ready. */
   pendingLink: string | null;
   failure: ErrorKey | null;
@@ -31,6 +34,7 @@ const initialState: SessionState = {
   reminderHealth: 'working',
   blockedUntil: 0,
   reminders: [],
+  remindedOn: null,
   pendingLink: null,
   failure: null,
 };
@@ -47,6 +51,10 @@ export const sessionSlice = createSlice({
       {payload}: PayloadAction<Language | 'system'>,
     ) {
       state.onboardingLanguage = payload;
+    },
+    recordDeleted(state, {payload}: PayloadAction<Household>) {
+      state.onboardingLanguage = payload.profile.language;
+      state.remindedOn = payload.reminderLog.remindedOn;
     },
     remindersRebuilt(
       state,
@@ -78,6 +86,7 @@ export const sessionSlice = createSlice({
 export const {
   surroundingsRead,
   onboardingLanguageChosen,
+  recordDeleted,
   remindersRebuilt,
   linkReceived,
   linkFollowed,

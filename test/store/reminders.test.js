@@ -1,5 +1,6 @@
 import {edits} from '../../src/store/edits';
 import {unblockReminders} from '../../src/store/lifecycle';
+import {deleteEverything, replaceRecord} from '../../src/store/saving';
 import {daysOf, launchWith} from '../support/app';
 import {addDays} from '../support/calendar';
 import {
@@ -44,6 +45,14 @@ describe('once today’s 09:00 reminder has come', () => {
       '2027-02-01',
       '2027-02-02',
     ]);
+  });
+
+  test('a record set to 20:00, restored after Delete all, starts tomorrow', async () => {
+    const record = daily(3);
+    const profile = {...record.profile, notifyTime: '20:00'};
+    await app.run(deleteEverything());
+    await app.run(replaceRecord({...record, profile}));
+    expect(daysOf(app.scheduler.pending)).toEqual(LATER);
   });
 
   test.each([
