@@ -14,10 +14,12 @@ const EVENT = {
 } as const;
 
 /** The keys of the words for finishing this procedure. */
-export const closingWords = (procedure: Procedure) =>
-  isEvent(procedure) ? EVENT : FILING;
+export const closingWords = ({guideline}: Pick<Procedure, 'guideline'>) =>
+  guideline && isEvent(guideline) ? EVENT : FILING;
 
-export const statusWord = (procedure: Procedure) =>
+export const statusWord = (
+  procedure: Pick<Procedure, 'guideline' | 'status'>,
+) =>
   procedure.status === 'submitted'
     ? closingWords(procedure).status
     : (`status.${procedure.status}` as const);

@@ -51,10 +51,10 @@ export const needsDate = (procedure: Procedure) =>
   !procedure.guideline?.step?.openEnded;
 
 /** Something that happens, and so is done rather than submitted. */
-export const isEvent = ({templateKey, guideline}: Procedure) =>
+export const isEvent = ({templateKey, step}: Guideline) =>
   templateKey === 'giftRidgeRaising' ||
   templateKey === 'giftMoveIn' ||
-  Boolean(guideline?.step?.openEnded);
+  Boolean(step?.openEnded);
 
 const UNDATED_LAST = '9999';
 

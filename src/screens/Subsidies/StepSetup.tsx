@@ -5,6 +5,7 @@ import {Chip} from '../../components/basics/Chip';
 import {RowContent} from '../../components/basics/Row';
 import {Inline} from '../../components/basics/Stack';
 import {DateField} from '../../components/inputs/DateField';
+import {statusWord} from '../../components/procedures/closingWords';
 import {OfferedDate} from '../../components/procedures/OfferedDate';
 import {ownDate, type Entry} from '../../domain/household';
 import type {Guideline} from '../../domain/procedures/procedure';
@@ -19,7 +20,7 @@ interface Props {
 export const isAnswered = (entry: Entry) =>
   entry.status !== 'open' || entry.userOverrideDate !== null;
 
-function Answer({entry, onChange}: Props) {
+function Answer({guideline, entry, onChange}: Props) {
   const {t, fullDay} = useWording();
   const {status, userOverrideDate: date} = entry;
   return (
@@ -27,7 +28,7 @@ function Answer({entry, onChange}: Props) {
       <Inline gap="xs" fill wrap>
         {date !== null && <Chip tone="indigo" label={fullDay(date)} />}
         {status !== 'open' && (
-          <Chip tone="green" label={t(`status.${status}`)} />
+          <Chip tone="green" label={t(statusWord({guideline, status}))} />
         )}
         {status === 'open' && entry.unconfirmed && (
           <Chip tone="amber" label={t('offer.unconfirmed')} />
