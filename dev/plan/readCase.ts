@@ -1,5 +1,5 @@
 import {array, object, string} from 'yup';
-import {instantInJapan, isDay} from '../../src/domain/calendar/days';
+import {dayInJapan} from '../../src/domain/calendar/days';
 import {
   BLANK_ENTRY,
   createHousehold,
@@ -13,6 +13,7 @@ import {answersFrom} from '../../src/domain/profileAnswers';
 import {recordFields} from '../../src/domain/storage/schema';
 import {cleanText, LIMITS} from '../../src/domain/validation/fields';
 import {profileForm} from '../../src/domain/validation/forms';
+import {parseJapanTime} from '../standIns/japanTime';
 
 interface Case {
   now: string;
@@ -24,15 +25,7 @@ interface Case {
 }
 
 const caseShape = object({
-  now: string()
-    .required()
-    .test(
-      'time',
-      'now must be a time in Japan, such as 2027-01-07T08:00',
-      now =>
-        isDay(now.slice(0, 10)) &&
-        /^(T([01]\d|2[0-3]):[0-5]\d)?$/.test(now.slice(10)),
-    ),
+  now: string().required(),
   profile: object().required(),
   custom: array(object({title: string().defined()})).max(
     LIMITS.customDeadlines,
@@ -49,8 +42,8 @@ const caseShape = object({
 export function readCase(input: unknown) {
   caseShape.validateSync(input, {strict: true});
   const given = input as Case;
-  const [today = '', time = '00:00'] = given.now.split('T');
-  const now = instantInJapan(today, time);
+  const now = parseJapanTime(given.now);
+  const today = dayInJapan(now);
   const household = createHousehold(given.profile, now);
   const entries = household.procedures;
   const change = (id: string, fields: Partial<Entry>) => {
