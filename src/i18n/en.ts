@@ -254,7 +254,7 @@ export const en = {
   home: {
     nextIn: 'Next deadline in',
     next: 'Next deadline',
-    whatNow: 'what to do now',
+    whatNow: 'See what to do now',
     caughtUp: 'All caught up',
     stillUndated_one: '{{count}} item still needs a date.',
     stillUndated_other: '{{count}} items still need a date.',
@@ -311,7 +311,7 @@ export const en = {
     refundExpired:
       "The time to claim the first year's refund ended on {{date}}. Each later year has its own five years, so ask your tax office about those.",
     deadline: 'Deadline',
-    window: 'Filing window: {{from}} – {{to}}',
+    window: 'Filing window:\n{{from}} – {{to}}',
     shifted: 'Shifted from {{date}}: {{reasons}}',
     overridden: 'You set this date. The guideline is {{date}}.',
     submittedOn: 'Submitted on {{date}}',
@@ -456,7 +456,7 @@ export const en = {
       text: 'If you do have a housing loan, edit your profile.',
     },
     basedOn: 'Based on',
-    firstYear: 'First tax year: {{year}}',
+    firstYear: 'From {{year}}',
     conditions: 'Main conditions',
   },
   repayment: {
@@ -561,6 +561,7 @@ export const en = {
     detached: 'Detached',
     lowRise: 'Up to 10 floors',
     highRise: '11 floors or more',
+    deadline: "The programme's deadline",
     countedHelp: 'The deadline is counted from this day.',
     unconfirmed: 'Unconfirmed',
     unconfirmedHelp:
@@ -577,7 +578,7 @@ export const en = {
     progress: '{{done}} of {{total}} stored',
     stored: '{{name}}: stored',
     location: '{{name}}: location',
-    locationExample: 'Location, such as “Desk drawer”',
+    locationExample: 'Location, e.g. desk drawer',
     ifLost: 'How to replace if lost',
   },
   settings: {
@@ -666,7 +667,7 @@ export const en = {
     incoming: 'Saved on {{date}}',
     current: 'On this phone now, to be replaced',
     counts:
-      'Recorded: procedures {{procedures}}, certificates {{certificates}}',
+      'Procedures recorded: {{procedures}}\nCertificates recorded: {{certificates}}',
     lost: 'These parts could not be read in full, so what is on this phone now fills the gaps: {{parts}}.',
     confirm: 'Restore',
     refused: 'Could not restore',

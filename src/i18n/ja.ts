@@ -144,7 +144,7 @@ export const ja: Texts<typeof en> = {
   houseType: {
     newCustom: {
       label: '新築の注文住宅',
-      detail: '工務店やハウスメーカーで建てた',
+      detail: '建築会社に頼んで建てた',
     },
     newBuilt: {
       label: '新築の建売・分譲',
@@ -285,7 +285,7 @@ export const ja: Texts<typeof en> = {
       action: 'もう一度試す',
     },
     catchUp: {
-      title: '済んでいる手続きはありますか',
+      title: '済んだ手続きはありますか',
       text: 'アプリを使う前に済ませた手続きを、まとめて記録できます。',
       action: '済んだ手続きを選ぶ',
     },
@@ -314,7 +314,7 @@ export const ja: Texts<typeof en> = {
     refundExpired:
       '1年目の還付申告ができる期間は、{{date}}で終わりました。2年目以降の分は年ごとに5年間申告できますので、税務署にご相談ください。',
     deadline: '期限',
-    window: '申告期間 {{from}}〜{{to}}',
+    window: '申告期間\n{{from}}〜{{to}}',
     shifted: '{{reasons}}のため、{{date}}から繰り下げ',
     overridden: 'ご自身で入力した日付です。目安は{{date}}です。',
     submittedOn: '{{date}}に提出済み',
@@ -380,7 +380,7 @@ export const ja: Texts<typeof en> = {
   },
   leave: {
     title: '保存せずに戻りますか',
-    text: '入力した内容はまだ保存されていません。',
+    text: '入力した内容は保存されません。',
     discard: '保存せずに戻る',
   },
   costly: {
@@ -451,7 +451,7 @@ export const ja: Texts<typeof en> = {
       text: '住宅ローンがある場合は、住まいの情報を変更してください。',
     },
     basedOn: 'もとにした情報',
-    firstYear: '控除の1年目：{{year}}',
+    firstYear: '{{year}}分から',
     conditions: '主な条件',
   },
   repayment: {
@@ -551,6 +551,7 @@ export const ja: Texts<typeof en> = {
     detached: '戸建て',
     lowRise: '共同住宅（10階以下）',
     highRise: '共同住宅（11階以上）',
+    deadline: '制度の期限',
     countedHelp: 'この日から期限を数えます。',
     unconfirmed: '未確認',
     unconfirmedHelp: 'この日付は未確認です。建築会社や売主にご確認ください。',
@@ -572,7 +573,7 @@ export const ja: Texts<typeof en> = {
   settings: {
     reminders: '通知',
     notifications: '期限の通知',
-    oneADay: '1日1回にまとめて届きます',
+    oneADay: '1日1回までです',
     time: '通知の時刻',
     around: '{{time}}ごろ',
     aroundInJapan: '日本時間の{{time}}ごろ',
@@ -595,7 +596,7 @@ export const ja: Texts<typeof en> = {
   upcoming: {
     title: '今後の通知',
     next: '次は{{date}}',
-    scheduled: '{{count}}回の通知を予定しています',
+    scheduled: '通知の予定は{{count}}回',
     none: '予定はありません',
     noDates: '未完了の手続きに今後の日付を入力すると、ここに表示されます。',
     off: '通知がオフになっています。設定でオンにできます。',
@@ -636,7 +637,7 @@ export const ja: Texts<typeof en> = {
     },
     calendar: {
       title: 'カレンダーに登録',
-      detail: '未完了の期限をファイルにします',
+      detail: '期限を書き出します',
     },
     backup: {
       title: 'バックアップを保存',

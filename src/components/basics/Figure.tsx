@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {space} from '../../styles/metrics';
 import {Inline} from './Stack';
 import {Text} from './Text';
 
@@ -18,7 +19,10 @@ export function Figure({figure, unit, size}: Props) {
         maxFontSizeMultiplier={1.2}>
         {figure}
       </Text>
-      <Text size={size === 'count' ? 'large' : 'small'} ink="onHeader">
+      <Text
+        size={size === 'count' ? 'large' : 'small'}
+        ink="onHeader"
+        style={styles.unit}>
         {unit && ` ${unit}`}
       </Text>
     </Inline>
@@ -26,5 +30,7 @@ export function Figure({figure, unit, size}: Props) {
 }
 
 const styles = StyleSheet.create({
-  figure: {alignItems: 'baseline', gap: 0},
+  figure: {alignItems: 'baseline', rowGap: 0, columnGap: space.xs},
+  // Its leading space hangs outside when it wraps to a line of its own.
+  unit: {marginLeft: -space.xs},
 });

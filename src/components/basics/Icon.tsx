@@ -20,7 +20,7 @@ interface Props {
   name: IconName;
   ink?: Ink;
   size?: number;
-  /** Lines it up with the first line of a paragraph beside it. */
+  /** Lines it up with the first line of a paragraph beside it, at any text size. */
   leadsText?: boolean;
 }
 
@@ -35,6 +35,7 @@ export const Icon = memo(function Icon({
     <Feather
       name={name}
       size={size}
+      allowFontScaling={leadsText}
       style={[inks[ink], leadsText && styles.leading]}
       aria-hidden
     />

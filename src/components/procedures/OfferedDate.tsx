@@ -68,6 +68,9 @@ export function OfferedDate({offer, onAccept}: Props) {
       )}
       {date !== null && (
         <Stack gap="sm" style={styles.offer}>
+          <Text size="small" ink="muted">
+            {t('offer.deadline')}
+          </Text>
           <Inline gap="sm" wrap>
             <Text size="heading" bold>
               {fullDay(date)}

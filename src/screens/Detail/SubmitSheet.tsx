@@ -26,7 +26,6 @@ export function SubmitSheet({procedure, onSubmit, onClose}: Props) {
       onClose={onClose}
       footer={
         <Button
-          icon="check"
           label={t('common.save')}
           disabled={error !== undefined}
           onPress={() => onSubmit(day)}

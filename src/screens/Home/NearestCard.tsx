@@ -54,7 +54,7 @@ export function NearestCard() {
         </Text>
         <Text size="small" ink="onHeader">
           {dateLine(nearest, today, wording)}
-          {due < today && t('format.dot') + t('home.whatNow')}
+          {due < today && `\n${t('home.whatNow')}`}
         </Text>
       </Stack>
     </SummaryCard>
