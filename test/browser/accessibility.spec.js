@@ -15,16 +15,43 @@ async function seriousFaults(page) {
     );
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`no screen or sheet has a serious fault in the ${colorScheme} theme`, async ({
+/** What runs off the screen, is cut short, or is too small for a thumb. */
+const misfits = page =>
+  page.locator('body *:visible').evaluateAll(elements => {
+    const controls = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
+    return elements.flatMap(element => {
+      const {left, right, width, height} = element.getBoundingClientRect();
+      const screen = element.ownerDocument.body.clientWidth;
+      return [
+        (left < 0 || right > screen) && 'off screen',
+        element.matches('div[dir], h1, h2') &&
+          element.scrollWidth > element.clientWidth &&
+          'cut short',
+        controls.includes(element.role) &&
+          Math.min(width, height) < 44 &&
+          'too small',
+      ]
+        .filter(Boolean)
+        .map(fault => `${fault}: ${element.textContent}`);
+    });
+  });
+
+test.use({viewport: {width: 320, height: 640}});
+
+for (const [lang, colorScheme] of [
+  ['en', 'light'],
+  ['ja', 'dark'],
+]) {
+  test(`every screen fits a small phone, with no serious fault: ${lang}, ${colorScheme}`, async ({
     app,
     page,
   }) => {
     test.slow();
     await page.emulateMedia({colorScheme});
-    await app.open();
+    await app.open({lang});
     await tour(app, async name => {
       expect.soft(await seriousFaults(page), name).toEqual([]);
+      expect.soft(await misfits(page), name).toEqual([]);
     });
   });
 }

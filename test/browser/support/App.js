@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
 import {parse} from 'csv-parse/sync';
+import {wordings} from '../../../src/i18n/wording';
 
 /** The app as its user meets it. A string is a whole name, a pattern a part. */
 export class App {
@@ -13,6 +14,7 @@ export class App {
 
   async open(settings) {
     const query = {now: '2027-01-07T08:00', lang: 'en', ...settings};
+    this.wording = wordings[query.lang];
     await this.page.goto(`/?${new URLSearchParams(query)}`);
   }
 
@@ -72,7 +74,7 @@ export class App {
     await this.role('tab', name).click();
   }
 
-  async pickDate(label, day, done = 'Done') {
+  async pickDate(label, day, done = this.wording.t('common.done')) {
     await this.page.getByRole('button', {name: `${label}: `}).click();
     const picker = this.role('dialog', label);
     await picker.getByLabel(label, {exact: true}).fill(day);
@@ -143,7 +145,7 @@ export class App {
   async chooseBackup(file) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
-      this.tap('Restore from a backup'),
+      this.tap(this.wording.t('restore.fromFile')),
     ]);
     await chooser.setFiles(file);
   }
