@@ -90,3 +90,16 @@ test('an occupancy date that was filled in follows a corrected handover', async 
   await app.pickDate('Handover date', '2026-12-18');
   await expect(occupancy).toContainText('Dec 18, 2026');
 });
+
+test('a question that an answer adds is brought into view', async ({app}) => {
+  await app.open();
+  await app.tap('I understand and agree');
+  await app.choose(/^New ready-built/);
+  await app.tap('Next');
+  await app.pickDate('Handover date', '2026-12-11');
+  await app.tap(/^Prefecture/);
+  await app.choose('Tokyo');
+  await app.tap('Next');
+  await app.choose('Earlier');
+  await expect(app.button(/^Completion date/)).toBeInViewport({ratio: 1});
+});

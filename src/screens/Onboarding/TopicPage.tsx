@@ -43,6 +43,8 @@ export function TopicPage({topic, page, onTurn}: Props) {
   return (
     <WelcomeFrame
       scrollRef={scroll}
+      // An answer can add a question, which must not appear out of sight.
+      onGrow={() => scroll.current?.scrollToEnd()}
       top={<PageDots page={page} total={TOPICS.length} />}
       footer={
         <>
