@@ -34,12 +34,14 @@ export interface Paper extends Conditional {
   hint?: Localized;
 }
 
-/** A related deadline that only the owner can date. */
+/** A related deadline that the owner adds if it applies. */
 export interface FollowUp extends Conditional {
   title: Localized;
   /** How to find the date. */
   hint: Localized;
   category: Category;
+  /** Prefills the date: the procedure's own, or the property register's limit. */
+  due?: 'sameDay' | 'addressRegister';
 }
 
 export interface Template {
@@ -58,6 +60,8 @@ export interface Template {
   bringItems: Paper[];
   overlooked: Point[];
   ifLate: Localized;
+  /** What may not shift along with the deadline. */
+  ifShifted?: Localized;
   followUps: FollowUp[];
   reminderOffsets: number[];
   sources: Source[];
@@ -163,6 +167,7 @@ export interface Periods {
   closure: {startMD: MonthDay; endMD: MonthDay};
   address: {days: number};
   registration: {months: number};
+  addressRegister: {months: number; notBefore: Day};
   acquisitionTax: {usualDays: number[]};
   insurance: {termYears: number[]};
   incomeTax: {opens: MonthDay; due: MonthDay; refundYears: number};

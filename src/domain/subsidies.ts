@@ -26,7 +26,7 @@ export function closingDayOf(programme: Programme, facts: Facts) {
 }
 
 interface OfferAnswers {
-  building: BuildingType;
+  building: BuildingType | null;
   countFrom: Day | null;
 }
 
@@ -40,7 +40,7 @@ export function offeredDate(
     case 'fixed':
       return fitted(offer.dates, facts)[0]?.date ?? null;
     case 'byBuilding':
-      return offer.dates[building];
+      return building && offer.dates[building];
     case 'counted': {
       if (!countFrom) {
         return null;

@@ -7,7 +7,7 @@ export const en = {
     plainYear: '{{year}}',
     year: '{{year}} ({{era}})',
     yearRange: '{{from}} – {{to}}',
-    taxYearSuffix: ' {{year}} ({{era}})',
+    taxYear: '{{year}} ({{era}})',
     range: '{{from}} – {{to}}',
     colon: ': ',
     comma: ', ',
@@ -41,6 +41,8 @@ export const en = {
     today: 'Today',
     unit_one: 'day',
     unit_other: 'days',
+    unitBesideDate_one: 'day',
+    unitBesideDate_other: 'days',
     overdueUnit_one: 'day overdue',
     overdueUnit_other: 'days overdue',
     left_one: '{{count}} day',
@@ -332,7 +334,16 @@ export const en = {
     markSubmitted: 'Mark submitted',
     submissionDate: 'Date submitted',
     reopen: 'Reopen',
+    added: 'Added: {{date}}',
+    aimFor: 'Aim for {{date}}',
+    goSoon: 'Go as soon as the office opens',
+    remindersPast: 'Its reminder days have passed, so no more will come.',
+    nextRenewal:
+      'Enter the new expiry date to be reminded of the next renewal.',
+    enterRenewal: 'Enter the next expiry date',
     nextYearEnd:
+      'The next year-end adjustment has no date yet, so it gets no reminder.',
+    firstYearEnd:
       'From now on your employer handles the deduction each autumn. Enter its deadline to be reminded.',
   },
   editDate: {
@@ -345,6 +356,8 @@ export const en = {
     afterGuideline:
       'This is later than the guideline, {{date}}. Make sure the office has agreed to it.',
     otherYear: 'This item is for {{year}}, but the date is in another year.',
+    expired:
+      'This date has passed. If you have renewed, enter the date on your current policy.',
     closedDay:
       'Offices are usually closed on this day. It stays as you entered it, so plan to go earlier.',
     laterYears: 'Use this day in later years too',
@@ -428,7 +441,7 @@ export const en = {
     },
     deductionEnd: {
       label: 'Deduction ends',
-      text: 'The loan deduction ends with this year. If an early repayment ended it, this year cannot be claimed either.',
+      text: 'This is the last year for which you can claim the loan deduction.',
     },
   },
   deduction: {
@@ -486,7 +499,11 @@ export const en = {
     zeroTaxWarning:
       'The housing funds exemption applies only if you declare on time, and there is no five-year grace. Check with a tax office or tax advisor before you skip it.',
     notNeededAnyway: 'Mark not needed',
-    filed: 'The declaration is filed. Keep a copy with your papers.',
+    filedLate: 'Recorded as filed after the deadline',
+    filedLateAdvice:
+      'As a rule, a late declaration does not get the exemption. Ask your tax office whether gift tax is due.',
+    others: 'Other gift deadlines',
+    filed: 'Your declaration is filed. Keep a copy with your papers.',
     step: {
       acquire: 'Use the gift and acquire the home',
       moveIn: 'Move in',
@@ -510,7 +527,7 @@ export const en = {
       planned: 'Move planned for {{date}}',
     },
     papersHint:
-      'Ask for the family register (戸籍謄本) first: by post it takes time.',
+      'Order proof of your link to the giver (戸籍謄本, if you have one) first: it takes time.',
     papersReady: '{{done}} of {{total}} ready',
     amendHint: 'Only if you have not moved in by the limit',
     opensIn_one: 'Opens in {{count}} day',
@@ -529,10 +546,12 @@ export const en = {
     title: 'Subsidies',
     open: 'See all subsidies',
     choose: 'Choose your programmes',
-    noneChosen: 'You have no subsidy',
+    noneChosen: 'No subsidies',
     why: 'A missed report can cancel a grant, even one already paid. Your builder or seller knows which ones you have.',
     add: 'Add a programme',
     next: 'Next: {{title}}, {{date}}',
+    closedStay:
+      'Closed programmes are listed too, as their reports can still be due.',
     addThis: 'Add this programme',
     closes: 'Applications close by {{date}}',
     closed: 'Applications closed {{date}}',

@@ -21,7 +21,7 @@ export const ja: Texts<typeof en> = {
     plainYear: '{{year}}年',
     year: '{{year}}年（{{era}}）',
     yearRange: '{{from}}年〜{{to}}年',
-    taxYearSuffix: ' {{year}}年({{era}})',
+    taxYear: '{{year}}年分（{{era}}分）',
     range: '{{from}}〜{{to}}',
     colon: '：',
     comma: '、',
@@ -54,6 +54,7 @@ export const ja: Texts<typeof en> = {
   count: {
     today: '今日',
     unit: '日',
+    unitBesideDate: '日後',
     overdueUnit: '日超過',
     left: 'あと{{count}}日',
     overdue: '{{count}}日超過',
@@ -335,11 +336,18 @@ export const ja: Texts<typeof en> = {
     markSubmitted: '提出済みにする',
     submissionDate: '提出日',
     reopen: '未完了に戻す',
-    nextYearEnd:
+    added: '追加済み：{{date}}',
+    aimFor: '{{date}}までが安心です',
+    goSoon: 'できるだけ早く届け出ましょう',
+    remindersPast: '通知の予定日を過ぎたため、この先の通知はありません。',
+    nextRenewal: '新しい満期日を入力すると、次回の更新もお知らせします。',
+    enterRenewal: '次の満期日を入力',
+    nextYearEnd: '次の年末調整は日付が未入力のため、通知が届きません。',
+    firstYearEnd:
       '次からは毎年秋に、勤務先の年末調整で控除を受けられます。提出期限を入力すると、通知でお知らせします。',
   },
   editDate: {
-    title: '期限を編集',
+    title: '期限を設定',
     help: '別の期限を案内された場合に入力してください。入力した日付は、休日でも繰り下げません。',
     afterHandover: '引渡日から数える',
     acquisitionTax: '{{count}}日後',
@@ -347,6 +355,8 @@ export const ja: Texts<typeof en> = {
     afterGuideline:
       '目安の{{date}}より遅い日付です。窓口の案内と合っているかご確認ください。',
     otherYear: '{{year}}年分の手続きですが、別の年の日付になっています。',
+    expired:
+      'すでに過ぎた日付です。更新済みの場合は、今の保険証券の満期日を入力してください。',
     closedDay:
       '窓口が休みの可能性がある日です。繰り下げはしませんので、早めに手続きしてください。',
     laterYears: '翌年以降も同じ月日にする',
@@ -424,7 +434,7 @@ export const ja: Texts<typeof en> = {
     },
     deductionEnd: {
       label: '住宅ローン控除の終了',
-      text: '住宅ローン控除はこの年で終わります。繰上返済で終了した場合は、この年の分も受けられません。',
+      text: '住宅ローン控除を受けられるのは、この年の分までです。',
     },
   },
   deduction: {
@@ -480,7 +490,12 @@ export const ja: Texts<typeof en> = {
     zeroTaxWarning:
       '住宅取得等資金の非課税の特例は、期限内に申告しないと受けられません。還付申告のような5年の猶予もありません。不要にする前に、税務署または税理士にご確認ください。',
     notNeededAnyway: 'それでも不要にする',
-    filed: '申告は済んでいます。控えは住まいの書類と一緒に保管してください。',
+    filedLate: '提出日が期限を過ぎています',
+    filedLateAdvice:
+      '期限後の申告では、原則として非課税の特例を受けられません。贈与税がかかるかどうか、税務署にご確認ください。',
+    others: '追加した贈与の期限',
+    filed:
+      'ご自身の申告は済んでいます。控えは住まいの書類と一緒に保管してください。',
     step: {
       acquire: '贈与を住宅の取得に充てる',
       moveIn: '入居する',
@@ -514,7 +529,7 @@ export const ja: Texts<typeof en> = {
     conditions: '確認しておきたい条件',
   },
   subsidies: {
-    budgetPast: '予算に達して、受付が早めに終了した場合があります。',
+    budgetPast: '予算の上限に達し、受付が早めに終了していることがあります。',
     undated: '日付が未入力の{{count}}項目には、通知が届きません。',
     title: '補助金',
     open: '補助金の一覧を見る',
@@ -523,6 +538,8 @@ export const ja: Texts<typeof en> = {
     why: '報告を忘れると、受け取った補助金でも取り消されることがあります。利用している制度は、建築会社や売主に確認できます。',
     add: '制度を追加',
     next: '次は{{date}}「{{title}}」',
+    closedStay:
+      '受付が終わった制度も、申請済みなら報告が必要なことがあります。',
     addThis: 'この制度を追加する',
     closes: '申請は{{date}}まで',
     closed: '申請は{{date}}で終了',
@@ -532,7 +549,7 @@ export const ja: Texts<typeof en> = {
       '市区町村に「申請の締切」「完了後の報告の期限」「予算がなくなると終了するか」を確認し、期限ごとに追加してください。',
     own: '追加した補助金の期限',
     none: '利用する制度はない',
-    noneDetail: 'ホームの案内を消します。あとから追加もできます。',
+    noneDetail: '補助金の手続きを「不要」にします。あとから追加もできます。',
     steps: '引渡し後にすること',
     budget: '予算に達すると、申請の受付は早めに終了します。',
     decisionStored: '交付決定通知書を保管済み',
@@ -611,7 +628,7 @@ export const ja: Texts<typeof en> = {
     refundLimit: '1年目の還付申告の最終期限',
     openApp: 'この先の通知を受け取るには、アプリを一度開いてください。',
     december: {
-      loan: '繰上返済により、住宅ローン控除は終了しています。今年分は申告しないようご注意ください。',
+      loan: '繰上返済により、住宅ローン控除は終了しています。年末調整や確定申告で、この控除を記入しないようご注意ください。',
       propertyTax:
         '固定資産税の減額は、繰上返済では変わりません。適用状況は納税通知書でご確認ください。',
       giftExemption:

@@ -70,8 +70,7 @@ function createWording(language: Language) {
     monthName: (month: number) =>
       format(new Date(2000, month - 1), 'MMMM', {locale}),
     year: (year: number) => t('format.year', {year, era: eraYear(year)}),
-    taxYearSuffix: (year: number) =>
-      t('format.taxYearSuffix', {year, era: eraYear(year)}),
+    taxYear: (year: number) => t('format.taxYear', {year, era: eraYear(year)}),
   };
 }
 

@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
-import type {Category} from '../data/vocabulary';
+import type {Draft} from '../domain/procedures/followUps';
 
 export type TabRoutes = {
   Home: undefined;
@@ -13,12 +13,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Detail: {id: string; editingDate?: boolean};
   /** With an id it edits that deadline; without, the rest prefill a new one. */
-  DeadlineForm: {
-    id?: string;
-    title?: string;
-    category?: Category;
-    hint?: string;
-  };
+  DeadlineForm: Draft & {id?: string};
   CatchUp: undefined;
   Gift: undefined;
   Subsidies: undefined;

@@ -2,6 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {rules} from '../../src/data/rules';
 import {prefectureOf} from '../../src/domain/home';
+import {procedureLink} from '../../src/domain/links';
 import {
   decodeHousehold,
   encodeHousehold,
@@ -39,6 +40,13 @@ export async function open(phone) {
 }
 
 export const openWith = (home, options) => open(phoneWith(home, options));
+
+export async function openDetail(home, id, options) {
+  const phone = await openWith(home, options);
+  await when(() => phone.system.link(procedureLink(id)));
+  await pause();
+  return phone;
+}
 
 // A row is named by all its lines, so controls are found by one of them.
 const named = name =>

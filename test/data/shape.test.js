@@ -68,11 +68,13 @@ const template = shape({
   ),
   overlooked: points,
   ifLate: localized,
+  ifShifted: localized.optional(),
   followUps: list(
     conditional({
       title: localized,
       hint: localized,
       category: oneOf(CATEGORIES),
+      due: oneOf(['sameDay', 'addressRegister']).optional(),
     }),
   ),
   reminderOffsets: list(count).min(1),
@@ -168,6 +170,7 @@ const periods = shape({
   closure: period({startMD: monthDay, endMD: monthDay}),
   address: period({days: positive}),
   registration: period({months: positive}),
+  addressRegister: period({months: positive, notBefore: day}),
   acquisitionTax: period({usualDays: list(positive).min(1)}),
   insurance: period({termYears: list(positive).min(1)}),
   incomeTax: period({opens: monthDay, due: monthDay, refundYears: positive}),

@@ -7,6 +7,7 @@ import {
 import {
   household,
   NOT_NEEDED,
+  TODAY,
   procedureOf,
   proceduresOf,
   withEntries,
@@ -49,7 +50,7 @@ test.each([
   ['yearEnd-2027', '2027-11-19', []],
   ['yearEnd-2028', '2027-11-19', ['otherYear']],
 ])('%s moved to %s hints %j', (id, day, hints) => {
-  expect(doubtsAbout(procedureOf(household(), id), day)).toEqual(hints);
+  expect(doubtsAbout(procedureOf(household(), id), day, TODAY)).toEqual(hints);
 });
 
 test('a policy from February 28 is not offered a leap day', () => {

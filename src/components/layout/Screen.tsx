@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {FlatList, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles} from '../../contexts/ThemeContext';
@@ -26,12 +26,17 @@ function useHomeBarPadding({tab, footer}: FrameProps) {
   return {paddingBottom: tab || footer ? 0 : bottom};
 }
 
-export function Screen({children, ...frame}: FrameProps & PageProps) {
+interface ScreenProps extends FrameProps, PageProps {
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({children, scrollRef, ...frame}: ScreenProps) {
   const styles = useStyles();
   return (
     <Page footer={frame.footer}>
       <TitleBar {...frame} />
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={useHomeBarPadding(frame)}>

@@ -9,7 +9,7 @@ import {
 import type {Entry} from '../../domain/household';
 import {offeredDate} from '../../domain/subsidies';
 import {useHomeSelector, useToday, useWording} from '../../hooks/useStore';
-import {selectFacts} from '../../store/selectors';
+import {selectFacts, selectProfile} from '../../store/selectors';
 import {radius, space} from '../../styles/metrics';
 import {Button} from '../basics/Button';
 import {ButtonRow} from '../basics/ButtonRow';
@@ -30,8 +30,12 @@ export function OfferedDate({offer, onAccept}: Props) {
   const {t, language, fullDay} = useWording();
   const today = useToday();
   const facts = useHomeSelector(selectFacts);
+  const {fireResistant} = useHomeSelector(selectProfile);
   // A detached house has the earliest date, so it is the safe one to start on.
-  const [building, setBuilding] = useState<BuildingType>('detached');
+  // A fire-resistant building is more often a condominium, so its owner is asked.
+  const [building, setBuilding] = useState<BuildingType | null>(
+    fireResistant ? null : 'detached',
+  );
   const [countFrom, setCountFrom] = useState<Day | null>(null);
   const date = offeredDate(offer, {building, countFrom}, facts);
   const accepted = {userOverrideDate: date, unconfirmed: !offer.confirmed};

@@ -1,4 +1,5 @@
-import {isOverdue, type Procedure} from '../../domain/procedures/procedure';
+import {lateAdviceOf} from '../../domain/procedures/guidance';
+import {isPast, type Procedure} from '../../domain/procedures/procedure';
 import {useToday, useWording} from '../../hooks/useStore';
 import {Notice} from '../basics/Notice';
 
@@ -6,13 +7,13 @@ import {Notice} from '../basics/Notice';
 export function OverdueNotice({procedure}: {procedure: Procedure}) {
   const {t, language, plainDay} = useWording();
   const today = useToday();
-  const {template, refundLimit} = procedure.guideline ?? {};
+  const refundLimit = procedure.guideline?.refundLimit;
   const text =
     refundLimit && refundLimit < today
       ? t('detail.refundExpired', {date: plainDay(refundLimit)})
-      : (template?.ifLate[language] ?? t('custom.ifLate'));
+      : (lateAdviceOf(procedure)?.[language] ?? t('custom.ifLate'));
   return (
-    isOverdue(procedure, today) && (
+    isPast(procedure, today) && (
       <Notice
         tone="red"
         icon="alert-circle"

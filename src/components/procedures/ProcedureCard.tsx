@@ -52,7 +52,7 @@ function ProcedureCardContent({procedure}: Props) {
         emblem={{icon, tone: overdue ? 'red' : tone}}
         title={taxYear ? procedure.shortTitle : procedure.title}
         details={[
-          taxYear !== undefined && wording.year(taxYear),
+          taxYear !== undefined && wording.taxYear(taxYear),
           dateLine(procedure, today, wording),
         ]}
         trailing={

@@ -37,3 +37,7 @@ export function shiftToOpenDay(from: Day) {
   }
   return {day, closures};
 }
+
+/** `day`, or the nearest open day before it. */
+export const lastOpenDay = (day: Day): Day =>
+  closureOn(day) ? lastOpenDay(plusDays(day, -1)) : day;

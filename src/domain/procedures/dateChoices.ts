@@ -26,31 +26,33 @@ export function likelyDay(procedure: Procedure) {
   return taxYear ? inYear(taxYear, '11-01') : undefined;
 }
 
+const yearsAfter = (from: Procedure, procedure: Procedure) =>
+  (yearEndYearOf(procedure) ?? 0) - (yearEndYearOf(from) ?? Infinity);
+
+export const laterYearEnds = (procedures: Procedure[], from: Procedure) =>
+  procedures.filter(item => isOpen(item) && yearsAfter(from, item) > 0);
+
 /** Carries one year's company deadline over to each later, open year. */
-export function sameDayInLaterYears(
+export const sameDayInLaterYears = (
   procedures: Procedure[],
   from: Procedure,
   date: Day,
-) {
-  const fromYear = yearEndYearOf(from) ?? Infinity;
-  return Object.fromEntries(
-    procedures.filter(isOpen).flatMap(procedure => {
-      const yearsLater = (yearEndYearOf(procedure) ?? 0) - fromYear;
-      const carried = yearsLater > 0 && plusYears(date, yearsLater);
-      return carried && isDay(carried)
-        ? [[procedure.id, ownDate(carried)]]
-        : [];
+) =>
+  Object.fromEntries(
+    laterYearEnds(procedures, from).flatMap(procedure => {
+      const carried = plusYears(date, yearsAfter(from, procedure));
+      return isDay(carried) ? [[procedure.id, ownDate(carried)]] : [];
     }),
   );
-}
 
 /** What is worth a second look about a date that the user has entered. */
-export function doubtsAbout(procedure: Procedure, date: Day) {
-  const {standardDate} = procedure;
+export function doubtsAbout(procedure: Procedure, date: Day, today: Day) {
+  const {standardDate, category} = procedure;
   const taxYear = yearEndYearOf(procedure);
   return [
     standardDate !== null && date > standardDate && ('afterGuideline' as const),
     taxYear !== undefined && yearOf(date) !== taxYear && ('otherYear' as const),
-    closureOn(date) !== null && ('closedDay' as const),
+    category === 'insurance' && date < today && ('expired' as const),
+    date >= today && closureOn(date) !== null && ('closedDay' as const),
   ].filter(doubt => doubt !== false);
 }

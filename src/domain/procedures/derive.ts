@@ -29,7 +29,7 @@ function fromGuideline(guideline: Guideline, wording: Wording): Definition {
   const {id, template, dueDate, taxYear, programme} = guideline;
   const {language} = wording;
   const prefix = programme ? programme.shortName[language] + wording.colon : '';
-  const suffix = taxYear ? wording.taxYearSuffix(taxYear) : '';
+  const suffix = taxYear ? ` ${wording.taxYear(taxYear)}` : '';
   return {
     id,
     title: prefix + template.title[language] + suffix,

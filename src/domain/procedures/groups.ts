@@ -2,7 +2,7 @@ import type {Day} from '../../data/vocabulary';
 import {inYear, monthDayOf, plusDays, yearOf} from '../calendar/days';
 import {
   byDate,
-  isOverdue,
+  isPast,
   isPending,
   needsDate,
   type DatedProcedure,
@@ -72,13 +72,6 @@ export const needingDate = (procedures: Procedure[], today: Day) =>
         !guideline?.taxYear || guideline.taxYear === yearOf(today),
     );
 
-/** What a late installer may have done already: past years have no dates. */
+/** What a late installer may have done already. */
 export const openButPast = (procedures: Procedure[], today: Day) =>
-  procedures
-    .filter(
-      procedure =>
-        isOverdue(procedure, today) ||
-        (needsDate(procedure) &&
-          (procedure.guideline?.taxYear ?? Infinity) < yearOf(today)),
-    )
-    .sort(byDate);
+  procedures.filter(procedure => isPast(procedure, today)).sort(byDate);

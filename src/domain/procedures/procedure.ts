@@ -1,5 +1,6 @@
 import type {Programme, ProgrammeStep, Template} from '../../data/types';
 import type {Category, Day} from '../../data/vocabulary';
+import {yearOf} from '../calendar/days';
 import type {Entry} from '../household';
 
 /** What the rules say about one procedure, before the user has touched it. */
@@ -49,6 +50,22 @@ export const needsDate = (procedure: Procedure) =>
   isOpen(procedure) &&
   procedure.effectiveDueDate === null &&
   !procedure.guideline?.step?.openEnded;
+
+/** Overdue, or still undated when its tax year is over. */
+export const isPast = (procedure: Procedure, today: Day) =>
+  isOverdue(procedure, today) ||
+  (needsDate(procedure) &&
+    (procedure.guideline?.taxYear ?? Infinity) < yearOf(today));
+
+/** An earlier date that the user set for themselves does not make it late. */
+export const wasFiledLate = ({
+  submittedAt,
+  standardDate,
+  effectiveDueDate,
+}: Procedure) =>
+  [standardDate, effectiveDueDate].every(
+    due => due && submittedAt && submittedAt > due,
+  );
 
 /** Something that happens, and so is done rather than submitted. */
 export const isEvent = ({templateKey, step}: Guideline) =>

@@ -1,45 +1,44 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
 import {Notice} from '../../components/basics/Notice';
 import {CostlyDates} from '../../components/procedures/CostlyDates';
+import {LateGiftNotice} from '../../components/procedures/LateGiftNotice';
 import {NoDeductionNotice} from '../../components/procedures/NoDeductionNotice';
 import {OverdueNotice} from '../../components/procedures/OverdueNotice';
-import {yearOf} from '../../domain/calendar/days';
+import {lastOpenDay} from '../../domain/calendar/shifting';
 import {costlyGiftDates, costlyLoanDates} from '../../domain/costlyDates';
-import {isOpen, type Procedure} from '../../domain/procedures/procedure';
+import {
+  isOpen,
+  isOverdue,
+  type Procedure,
+} from '../../domain/procedures/procedure';
 import {
   useHomeSelector,
   useSaveEntry,
   useToday,
   useWording,
 } from '../../hooks/useStore';
-import {selectProcedures, selectProfile} from '../../store/selectors';
+import {selectProfile} from '../../store/selectors';
+import {NextDatePrompt} from './NextDatePrompt';
 
-/** The first return leads on to the next thing that needs a date. */
-function CompanyDeadlinePrompt() {
-  const {t, language} = useWording();
-  const navigation = useNavigation();
-  const thisYear = yearOf(useToday());
-  const next = useHomeSelector(selectProcedures).find(
-    item =>
-      item.templateKey === 'yearEnd' &&
-      isOpen(item) &&
-      (item.guideline?.taxYear ?? 0) >= thisYear,
-  );
-  const label = next?.guideline?.template.datePrompt?.[language];
-  return next && label && !next.effectiveDueDate ? (
+/** Says so where a limit that goes with a shifted deadline may not shift. */
+function ShiftWarning({procedure}: {procedure: Procedure}) {
+  const {t, language, nearDay} = useWording();
+  const today = useToday();
+  const {shifted, dueDate, guideline} = procedure;
+  const warning = guideline?.template.ifShifted;
+  if (!warning || !shifted || !dueDate || isOverdue(procedure, today)) {
+    return null;
+  }
+  const safeDay = lastOpenDay(dueDate);
+  return (
     <Notice
-      tone="indigo"
-      icon="briefcase"
-      text={t('detail.nextYearEnd')}
-      action={{
-        label,
-        onPress: () =>
-          navigation.dispatch(
-            StackActions.push('Detail', {id: next.id, editingDate: true}),
-          ),
-      }}
+      title={
+        safeDay < today
+          ? t('detail.goSoon')
+          : t('detail.aimFor', {date: nearDay(safeDay, today)})
+      }
+      text={warning[language]}
     />
-  ) : null;
+  );
 }
 
 export function DetailNotices({procedure}: {procedure: Procedure}) {
@@ -50,13 +49,18 @@ export function DetailNotices({procedure}: {procedure: Procedure}) {
 
   if (!isOpen(procedure)) {
     return (
-      templateKey === 'firstReturn' &&
-      status === 'submitted' && <CompanyDeadlinePrompt />
+      status === 'submitted' && (
+        <>
+          <LateGiftNotice procedure={procedure} />
+          <NextDatePrompt finished={procedure} />
+        </>
+      )
     );
   }
   return (
     <>
       <OverdueNotice procedure={procedure} />
+      <ShiftWarning procedure={procedure} />
       {procedure.unconfirmed && (
         <Notice
           text={t('offer.unconfirmedHelp')}

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
 import {IconButton} from '../../components/basics/Button';
 import {AfterFirstFrame} from '../../components/layout/AfterFirstFrame';
 import {Screen} from '../../components/layout/Screen';
@@ -12,7 +13,8 @@ import {selectProcedure} from '../../store/selectors';
 import {DeadlineSummary} from './DeadlineSummary';
 import {DetailNotices} from './DetailNotices';
 import {EditDateSheet} from './EditDateSheet';
-import {FollowUps, Papers, SmallPrint} from './GuideSections';
+import {FollowUps} from './FollowUps';
+import {Papers, SmallPrint} from './GuideSections';
 import {NoteSection} from './NoteSection';
 import {Overlooked} from './Overlooked';
 import {StatusActions} from './StatusActions';
@@ -20,7 +22,9 @@ import {WhenAndWhere} from './WhenAndWhere';
 
 export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
   const {id} = route.params;
-  const {t} = useWording();
+  const wording = useWording();
+  const {t, language} = wording;
+  const scroll = useRef<ScrollView>(null);
   const procedure = useHomeSelector(state => selectProcedure(state, id));
   const [editingDate, setEditingDate] = useState(route.params.editingDate);
 
@@ -35,7 +39,7 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
   if (!procedure) {
     return null;
   }
-  const template = procedure.guideline?.template;
+  const {template, taxYear} = procedure.guideline ?? {};
   // A custom date that never shifts needs no override: it is simply changed.
   const editDate = () =>
     template || categoryShifts(procedure.category) || procedure.userOverrideDate
@@ -46,7 +50,12 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
 
   return (
     <Screen
-      title={procedure.title}
+      scrollRef={scroll}
+      title={
+        template && taxYear
+          ? `${template.title[language]}\n${wording.taxYear(taxYear)}`
+          : procedure.title
+      }
       trailing={
         !template && (
           <IconButton
@@ -63,17 +72,19 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
           onPress={needsDate(procedure) ? findDate : undefined}
         />
       }
-      footer={<StatusActions procedure={procedure} />}>
+      footer={
+        // The outcome, and what to do next, stand at the top.
+        <StatusActions
+          procedure={procedure}
+          onChanged={() => scroll.current?.scrollTo({y: 0})}
+        />
+      }>
       <DetailNotices procedure={procedure} />
       <WhenAndWhere procedure={procedure} onEditDate={editDate} />
       <AfterFirstFrame>
         <Papers procedure={procedure} />
-        {template && (
-          <>
-            <Overlooked template={template} />
-            <FollowUps template={template} />
-          </>
-        )}
+        {template && <Overlooked template={template} />}
+        <FollowUps procedure={procedure} />
         <NoteSection procedure={procedure} />
         {template && <SmallPrint template={template} />}
         <Footnote text={t('disclaimers.footer')} />

@@ -13,11 +13,17 @@ import type {Day} from '../../data/vocabulary';
 import {ownDate, type Entry} from '../../domain/household';
 import {
   doubtsAbout,
+  laterYearEnds,
   likelyDay,
   sameDayInLaterYears,
 } from '../../domain/procedures/dateChoices';
-import type {Procedure} from '../../domain/procedures/procedure';
-import {useHomeSelector, useSave, useWording} from '../../hooks/useStore';
+import {needsDate, type Procedure} from '../../domain/procedures/procedure';
+import {
+  useHomeSelector,
+  useSave,
+  useToday,
+  useWording,
+} from '../../hooks/useStore';
 import {edits, type EntryChanges} from '../../store/edits';
 import {selectProcedures, selectProfile} from '../../store/selectors';
 
@@ -29,12 +35,16 @@ interface Props {
 export function EditDateSheet({procedure, onClose}: Props) {
   const {t, language, fullDay} = useWording();
   const save = useSave();
+  const today = useToday();
   const {handoverDate} = useHomeSelector(selectProfile);
   const procedures = useHomeSelector(selectProcedures);
   const {id, templateKey, guideline, standardDate, effectiveDueDate} =
     procedure;
   const [date, setDate] = useState(effectiveDueDate);
-  const [laterYearsToo, setLaterYearsToo] = useState(false);
+  // On unless it would replace a date, as an undated year gets no reminder.
+  const [laterYearsToo, setLaterYearsToo] = useState(() =>
+    laterYearEnds(procedures, procedure).every(needsDate),
+  );
   const help = guideline?.template.dateHelp;
   const offer = guideline?.step?.offer;
 
@@ -82,7 +92,11 @@ export function EditDateSheet({procedure, onClose}: Props) {
             kind={templateKey}
             handoverDate={handoverDate}
             value={date}
-            onChange={saveDate}
+            onChange={day =>
+              doubtsAbout(procedure, day, today).includes('expired')
+                ? setDate(day)
+                : saveDate(day)
+            }
           />
         )}
       {offer && <OfferedDate offer={offer} onAccept={apply} />}
@@ -93,7 +107,7 @@ export function EditDateSheet({procedure, onClose}: Props) {
         onChange={setDate}
       />
       {date !== null &&
-        doubtsAbout(procedure, date).map(doubt => (
+        doubtsAbout(procedure, date, today).map(doubt => (
           <Notice
             key={doubt}
             text={t(`editDate.${doubt}`, {

@@ -5,15 +5,17 @@ import {ConfirmSheet} from '../../components/layout/ConfirmSheet';
 import {closingWords} from '../../components/procedures/closingWords';
 import type {Day} from '../../data/vocabulary';
 import type {Status} from '../../domain/household';
+import {declaresGift} from '../../domain/procedures/guidance';
 import {isOpen, type Procedure} from '../../domain/procedures/procedure';
 import {useSaveEntry, useWording} from '../../hooks/useStore';
 import {SubmitSheet} from './SubmitSheet';
 
-// A custom gift item is a partner's declaration, or another year's.
-const declaresGift = ({templateKey, category}: Procedure) =>
-  templateKey === 'giftDeclaration' || (!templateKey && category === 'gift');
+interface Props {
+  procedure: Procedure;
+  onChanged(): void;
+}
 
-export function StatusActions({procedure}: {procedure: Procedure}) {
+export function StatusActions({procedure, onChanged}: Props) {
   const {t} = useWording();
   const saveEntry = useSaveEntry(procedure.id);
   const [asking, setAsking] = useState<Status | null>(null);
@@ -22,6 +24,7 @@ export function StatusActions({procedure}: {procedure: Procedure}) {
   async function setStatus(status: Status, submittedAt: Day | null = null) {
     if (await saveEntry({status, submittedAt})) {
       close();
+      onChanged();
     }
   }
 

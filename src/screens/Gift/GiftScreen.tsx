@@ -7,17 +7,27 @@ import {Screen} from '../../components/layout/Screen';
 import {Footnote, Section} from '../../components/layout/Section';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {CostlyDates} from '../../components/procedures/CostlyDates';
+import {LateGiftNotice} from '../../components/procedures/LateGiftNotice';
 import {OverdueNotice} from '../../components/procedures/OverdueNotice';
+import {ProcedureCard} from '../../components/procedures/ProcedureCard';
 import {rules} from '../../data/rules';
 import {costlyGiftDates} from '../../domain/costlyDates';
+import {wasFiledLate} from '../../domain/procedures/procedure';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
-import {selectGiftPath, selectProfile} from '../../store/selectors';
+import {
+  selectGiftPath,
+  selectProcedures,
+  selectProfile,
+} from '../../store/selectors';
 import {GiftStop} from './GiftStop';
 
 export function GiftScreen() {
   const {t, language, year} = useWording();
   const profile = useHomeSelector(selectProfile);
   const path = useHomeSelector(selectGiftPath);
+  const others = useHomeSelector(selectProcedures).filter(
+    ({category, guideline}) => category === 'gift' && !guideline,
+  );
   if (!path) {
     return (
       <Screen title={t('gift.title')}>
@@ -42,8 +52,11 @@ export function GiftScreen() {
       }>
       <Stack gap="sm">
         <OverdueNotice procedure={path.declaration} />
+        <LateGiftNotice procedure={path.declaration} />
         {path.declaration.status === 'submitted' ? (
-          <Notice tone="green" icon="check-circle" text={t('gift.filed')} />
+          !wasFiledLate(path.declaration) && (
+            <Notice tone="green" icon="check-circle" text={t('gift.filed')} />
+          )
         ) : (
           <Notice text={t('gift.zeroTax')} />
         )}
@@ -59,6 +72,13 @@ export function GiftScreen() {
           />
         ))}
       </View>
+      {others.length > 0 && (
+        <Section title={t('gift.others')}>
+          {others.map(procedure => (
+            <ProcedureCard key={procedure.id} procedure={procedure} />
+          ))}
+        </Section>
+      )}
       <Section title={t('gift.conditions')}>
         <CardGroup>
           {rules.giftConditions.map(({title, text}) => (

@@ -29,9 +29,10 @@ export function GiftStop({path, step, number}: Props) {
   const {name, state, procedure} = step;
   const current = step === path.current;
   const listsPapers = name === 'papers';
-  const settled = state === 'done' && !listsPapers;
+  const settled = state === 'done';
+  const opens = procedure !== undefined || listsPapers;
   const chip = <Chip {...stepChip(step, path, today, wording)} />;
-  const leadsOn = procedure || listsPapers ? 'chevron-right' : 'edit-2';
+  const leadsOn = opens ? 'chevron-right' : 'edit-2';
   const markers = {
     done: 'done',
     atRisk: 'risk',
@@ -66,7 +67,7 @@ export function GiftStop({path, step, number}: Props) {
       state={markers[state]}
       last={number === path.steps.length}>
       <Card highlighted={current}>
-        {settled && !procedure ? (
+        {settled && !opens ? (
           summary
         ) : (
           <Touchable onPress={open}>{summary}</Touchable>

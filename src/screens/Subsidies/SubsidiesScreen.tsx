@@ -1,6 +1,7 @@
 import {CardGroup} from '../../components/basics/Card';
 import {Icon} from '../../components/basics/Icon';
 import {Row} from '../../components/basics/Row';
+import {Text} from '../../components/basics/Text';
 import {CheckRow} from '../../components/inputs/Toggles';
 import {Screen} from '../../components/layout/Screen';
 import {Footnote, Section} from '../../components/layout/Section';
@@ -83,6 +84,9 @@ export function SubsidiesScreen({navigation}: ScreenProps<'Subsidies'>) {
         </Section>
       )}
       <Section title={t('subsidies.add')}>
+        <Text size="small" ink="muted">
+          {t('subsidies.closedStay')}
+        </Text>
         <CardGroup>
           {offered.map(programme => (
             <Row

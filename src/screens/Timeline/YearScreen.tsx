@@ -4,11 +4,13 @@ import {Hero} from '../../components/layout/Hero';
 import {ListScreen} from '../../components/layout/Screen';
 import {HeadlineCard} from '../../components/layout/SummaryCard';
 import {ProcedureCard} from '../../components/procedures/ProcedureCard';
+import {yearOf} from '../../domain/calendar/days';
+import {endingRepaymentOf} from '../../domain/deduction';
 import {TIMELINE_YEARS} from '../../domain/home';
 import {closedProgress} from '../../domain/progress';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import type {ScreenProps} from '../../navigation/routes';
-import {selectTimeline} from '../../store/selectors';
+import {selectProfile, selectTimeline} from '../../store/selectors';
 import {MILESTONE_EMBLEMS} from './milestoneEmblems';
 
 export function YearScreen({route, navigation}: ScreenProps<'Year'>) {
@@ -19,6 +21,7 @@ export function YearScreen({route, navigation}: ScreenProps<'Year'>) {
     milestones = [],
     procedures = [],
   } = useHomeSelector(selectTimeline)[number - 1] ?? {};
+  const repaid = endingRepaymentOf(useHomeSelector(selectProfile));
   const progress = closedProgress(procedures);
   const empty = procedures.length === 0;
   return (
@@ -41,7 +44,13 @@ export function YearScreen({route, navigation}: ScreenProps<'Year'>) {
             key={name}
             {...MILESTONE_EMBLEMS[name]}
             title={t(`milestones.${name}.label`)}
-            text={t(`milestones.${name}.text`)}
+            text={
+              name === 'deductionEnd' &&
+              repaid &&
+              yearOf(repaid) <= Number(calendarYear)
+                ? t('repayment.ends', {year: year(yearOf(repaid))})
+                : t(`milestones.${name}.text`)
+            }
           />
         ))
       }
