@@ -76,7 +76,7 @@ export function DetailScreen({route, navigation}: ScreenProps<'Detail'>) {
         // The outcome, and what to do next, stand at the top.
         <StatusActions
           procedure={procedure}
-          onChanged={() => scroll.current?.scrollTo({y: 0})}
+          onChanged={() => scroll.current?.scrollTo({y: 0, animated: false})}
         />
       }>
       <DetailNotices procedure={procedure} />
