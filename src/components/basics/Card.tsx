@@ -1,4 +1,4 @@
-import {Children, isValidElement, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {themedStyles} from '../../contexts/ThemeContext';
 import {fixedColors} from '../../styles/colors';
@@ -26,21 +26,13 @@ export function Card({
   );
 }
 
-/** One card of rows, with a line between each. */
+/** One card of rows. Each draws the line above it, and the first is clipped. */
 export function CardGroup({children}: {children: ReactNode}) {
   const styles = useStyles();
-  return (
-    <View style={[styles.card, styles.group]}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <View key={row.key} style={index > 0 && styles.divided}>
-            {row}
-          </View>
-        ))}
-    </View>
-  );
+  return <View style={[styles.card, styles.group]}>{children}</View>;
 }
+
+export const useRowLine = () => useStyles().line;
 
 const useStyles = themedStyles(palette => ({
   card: {
@@ -55,6 +47,6 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.card,
   },
   highlighted: {borderColor: palette.accent},
-  group: {paddingHorizontal: space.lg},
-  divided: {borderTopWidth: 1, borderTopColor: palette.line},
+  group: {paddingHorizontal: space.lg, overflow: 'hidden'},
+  line: {marginTop: -1, borderTopWidth: 1, borderTopColor: palette.line},
 }));

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import type {Ink} from '../../styles/colors';
+import {StyleSheet} from 'react-native';
 import {space} from '../../styles/metrics';
+import {useRowLine} from './Card';
 import {Icon} from './Icon';
 import {Stack} from './Stack';
 import {Text} from './Text';
@@ -9,19 +9,22 @@ import {Touchable} from './Touchable';
 
 interface Props {
   title: string;
-  ink?: Ink;
+  /** Looks like a link within a row, not a row of its own. */
+  link?: boolean;
   /** A plain string is set as a paragraph. */
   children: ReactNode;
 }
 
-export function Disclosure({title, ink, children}: Props) {
+export function Disclosure({title, link, children}: Props) {
+  const line = useRowLine();
+  const ink = link ? 'accent' : undefined;
   const [open, setOpen] = useState(false);
   return (
-    <View>
+    <>
       <Touchable
         aria-expanded={open}
         onPress={() => setOpen(!open)}
-        style={styles.toggle}>
+        style={[styles.toggle, !link && line]}>
         <Text ink={ink} style={styles.title}>
           {title}
         </Text>
@@ -38,7 +41,7 @@ export function Disclosure({title, ink, children}: Props) {
           )}
         </Stack>
       )}
-    </View>
+    </>
   );
 }
 

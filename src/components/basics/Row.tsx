@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../styles/metrics';
+import {useRowLine} from './Card';
 import {Icon, IconDisc, type Emblem} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
@@ -51,8 +52,9 @@ export function Row({
   trailing = chevron,
   ...control
 }: RowContentProps & TouchableProps) {
+  const line = useRowLine();
   return (
-    <Touchable style={[styles.cells, styles.row]} {...control}>
+    <Touchable style={[styles.cells, styles.row, line]} {...control}>
       {cellsOf({title, details, emblem, leading, trailing})}
     </Touchable>
   );

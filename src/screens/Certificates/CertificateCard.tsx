@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {CardGroup} from '../../components/basics/Card';
 import {Disclosure} from '../../components/basics/Disclosure';
 import type {Emblem} from '../../components/basics/Icon';
@@ -30,28 +29,26 @@ export function CertificateCard({type}: {type: CertificateType}) {
   const name = guide.name[language];
   return (
     <CardGroup>
-      <View>
-        <SwitchRow
-          aria-label={t('certificates.stored', {name})}
-          emblem={EMBLEMS[type]}
-          title={name}
-          details={[counterName(guide.name), guide.summary[language]]}
-          value={stored}
-          onChange={value => change({stored: value})}
-        />
-        <TextField
-          {...autosave}
-          label={t('certificates.location', {name})}
-          labelHidden
-          placeholder={t('certificates.locationExample')}
-          returnKeyType="done"
-          initialText={location}
-        />
-        <Disclosure title={t('certificates.ifLost')} ink="accent">
-          <Text size="small">{guide.ifLost[language]}</Text>
-          <SourceList sources={guide.sources} />
-        </Disclosure>
-      </View>
+      <SwitchRow
+        aria-label={t('certificates.stored', {name})}
+        emblem={EMBLEMS[type]}
+        title={name}
+        details={[counterName(guide.name), guide.summary[language]]}
+        value={stored}
+        onChange={value => change({stored: value})}
+      />
+      <TextField
+        {...autosave}
+        label={t('certificates.location', {name})}
+        labelHidden
+        placeholder={t('certificates.locationExample')}
+        returnKeyType="done"
+        initialText={location}
+      />
+      <Disclosure title={t('certificates.ifLost')} link>
+        <Text size="small">{guide.ifLost[language]}</Text>
+        <SourceList sources={guide.sources} />
+      </Disclosure>
     </CardGroup>
   );
 }

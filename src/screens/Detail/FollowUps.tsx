@@ -39,6 +39,7 @@ function FollowUpRow({procedure, followUp}: Props & {followUp: FollowUp}) {
     <Row
       title={followUp.title[language]}
       leading={<Icon name="plus-circle" ink="accent" />}
+      trailing={null}
       onPress={() =>
         navigation.navigate(
           'DeadlineForm',

@@ -22,7 +22,7 @@ function NoteField({procedure}: {procedure: Procedure}) {
         help={t('custom.privacy')}
         initialText={procedure.note}
       />
-      <LeaveGuard unsaved={autosave.error !== undefined} />
+      {autosave.error && <LeaveGuard unsaved />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Bullet} from '../../components/basics/Bullet';
 import {Button} from '../../components/basics/Button';
-import {CardGroup} from '../../components/basics/Card';
+import {CardGroup, useRowLine} from '../../components/basics/Card';
 import {Chip} from '../../components/basics/Chip';
 import {Disclosure} from '../../components/basics/Disclosure';
 import {ProgressBar} from '../../components/basics/ProgressBar';
@@ -55,6 +55,7 @@ interface Props {
 
 export function ProgrammeCard({programme, steps}: Props) {
   const {t, language, counterName} = useWording();
+  const line = useRowLine();
   const save = useSave();
   const notesOn = useApplicationNotes();
   const decision = useCertificate('subsidyDecision');
@@ -93,6 +94,7 @@ export function ProgrammeCard({programme, steps}: Props) {
           icon="minus-circle"
           label={t('subsidies.remove')}
           onPress={() => setRemoving(true)}
+          style={line}
         />
       </CardGroup>
       {removing && (
