@@ -6,11 +6,12 @@ import {Provider} from 'react-redux';
 import {FailureToast} from './components/layout/FailureToast';
 import {ServicesContext, useServices} from './contexts/ServicesContext';
 import {ThemeContext} from './contexts/ThemeContext';
+import {WordingContext} from './contexts/WordingContext';
 import {useAppSelector} from './hooks/useStore';
 import {Root} from './navigation/Root';
 import type {Services} from './services/Services';
 import {start} from './store/lifecycle';
-import {selectTheme} from './store/selectors';
+import {selectTheme, selectWording} from './store/selectors';
 import {createStore} from './store/store';
 import {darkPalette, lightPalette} from './styles/colors';
 
@@ -33,18 +34,21 @@ export function App({services}: {services: Services}) {
 function ThemedRoot() {
   const {system} = useServices();
   const theme = useAppSelector(selectTheme);
+  const wording = useAppSelector(selectWording);
   const phoneTheme = useColorScheme();
   useEffect(() => system.setTheme(theme), [system, theme]);
   const dark = (theme === 'system' ? phoneTheme : theme) === 'dark';
   const palette = dark ? darkPalette : lightPalette;
   return (
     <ThemeContext value={palette}>
-      <SafeAreaView
-        edges={['left', 'right']}
-        style={[styles.fill, {backgroundColor: palette.header}]}>
-        <Root />
-        <FailureToast />
-      </SafeAreaView>
+      <WordingContext value={wording}>
+        <SafeAreaView
+          edges={['left', 'right']}
+          style={[styles.fill, {backgroundColor: palette.header}]}>
+          <Root />
+          <FailureToast />
+        </SafeAreaView>
+      </WordingContext>
     </ThemeContext>
   );
 }

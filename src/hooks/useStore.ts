@@ -1,9 +1,10 @@
-import {useCallback} from 'react';
+import {useCallback, useContext} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {WordingContext} from '../contexts/WordingContext';
 import type {Entry} from '../domain/household';
 import {edits, type Edit} from '../store/edits';
 import {saveEdit} from '../store/saving';
-import {selectToday, selectWording, type HomeState} from '../store/selectors';
+import {selectToday, type HomeState} from '../store/selectors';
 import type {AppDispatch, RootState} from '../store/store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
@@ -12,7 +13,7 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 /** For screens inside the navigator, which is mounted only with a profile. */
 export const useHomeSelector = useSelector.withTypes<HomeState>();
 
-export const useWording = () => useAppSelector(selectWording);
+export const useWording = () => useContext(WordingContext);
 export const useToday = () => useAppSelector(selectToday);
 
 /** Resolves false if the edit was not saved. The user has then been told. */

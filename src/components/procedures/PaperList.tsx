@@ -9,15 +9,17 @@ import {CheckRow} from '../inputs/Toggles';
 interface Props {
   procedureId: string;
   paper: Paper;
+  ticked: boolean;
 }
 
-const PaperRow = memo(function PaperRow({procedureId: id, paper}: Props) {
+const PaperRow = memo(function PaperRow({
+  procedureId: id,
+  paper,
+  ticked,
+}: Props) {
   const {language, counterName} = useWording();
   const save = useSave();
   const {key, label, hint} = paper;
-  const ticked = useHomeSelector(
-    state => selectTicks(state)[id]?.includes(key) ?? false,
-  );
   return (
     <CheckRow
       title={label[language]}
@@ -35,10 +37,16 @@ export function PaperList({
   procedureId: string;
   papers: Paper[];
 }) {
+  const ticks = useHomeSelector(state => selectTicks(state)[procedureId]) ?? [];
   return (
     <CardGroup>
       {papers.map(paper => (
-        <PaperRow key={paper.key} procedureId={procedureId} paper={paper} />
+        <PaperRow
+          key={paper.key}
+          procedureId={procedureId}
+          paper={paper}
+          ticked={ticks.includes(paper.key)}
+        />
       ))}
     </CardGroup>
   );
