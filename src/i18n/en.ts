@@ -527,7 +527,7 @@ export const en = {
       planned: 'Move planned for {{date}}',
     },
     papersHint:
-      'Order proof of your link to the giver (戸籍謄本, if you have one) first: it takes time.',
+      'Start with your family register or other proof of kinship. It takes time.',
     papersReady: '{{done}} of {{total}} ready',
     amendHint: 'Only if you have not moved in by the limit',
     opensIn_one: 'Opens in {{count}} day',
