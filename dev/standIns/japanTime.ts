@@ -9,7 +9,9 @@ export function parseJapanTime(text: string): number {
   const [, day, time = '00:00'] =
     /^([\d-]+)(?:T((?:[01]\d|2[0-3]):[0-5]\d))?$/.exec(text) ?? [];
   if (!day || !isDay(day)) {
-    throw new Error(`"${text}" is not a time such as 2027-01-07T08:00.`);
+    throw new Error(
+      `"${text}" is not a time: now must be a time in Japan, such as 2027-01-07T08:00.`,
+    );
   }
   return instantInJapan(day, time);
 }

@@ -78,7 +78,7 @@ test('a cash purchase has a null deduction', () => {
 });
 
 test.each([
-  [{now: '2027-01-07T24:00'}, /"2027-01-07T24:00" is not a time/],
+  [{now: '2027-01-07T24:00'}, /"2027-01-07T24:00" is not a time: now must be/],
   [{overides: {}}, /overides/],
   [{overrides: {address: '2027-02-30'}}, /dateOutOfRange/],
   [{custom: [{title: ' ', date: '2027-02-01'}]}, /titleRequired/],
