@@ -26,6 +26,14 @@ export function likelyDay(procedure: Procedure) {
   return taxYear ? inYear(taxYear, '11-01') : undefined;
 }
 
+/** The next year-end adjustment, if it has no date and so no reminder. */
+export function undatedYearEnd(procedures: Procedure[], thisYear: number) {
+  const next = procedures.find(
+    item => isOpen(item) && (yearEndYearOf(item) ?? 0) >= thisYear,
+  );
+  return next?.effectiveDueDate ? undefined : next;
+}
+
 const yearsAfter = (from: Procedure, procedure: Procedure) =>
   (yearEndYearOf(procedure) ?? 0) - (yearEndYearOf(from) ?? Infinity);
 

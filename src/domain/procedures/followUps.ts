@@ -44,11 +44,11 @@ export function draftFollowUp(
 }
 
 /** A follow-up is stored as any custom deadline, so it is known by its title. */
-export const openFollowUp = ({title}: FollowUp, procedures: Procedure[]) =>
-  procedures.find(
-    item =>
-      isOpen(item) && (item.title === title.ja || item.title === title.en),
-  );
+const isFollowUp = ({title}: FollowUp, item: Procedure) =>
+  Object.values(title).includes(item.title);
+
+export const openFollowUp = (followUp: FollowUp, procedures: Procedure[]) =>
+  procedures.find(item => isOpen(item) && isFollowUp(followUp, item));
 
 /** The renewal after a finished one, or null if it is already entered. */
 export function draftRenewal(
@@ -58,10 +58,11 @@ export function draftRenewal(
 ): Draft | null {
   const {category, reminderOffsets, guideline, effectiveDueDate} = renewed;
   const [next] = rules.templates.insurance.followUps;
-  const titles = guideline ? Object.values(next?.title ?? {}) : [renewed.title];
+  const continues = (item: Procedure) =>
+    guideline ? next && isFollowUp(next, item) : item.title === renewed.title;
   const entered = procedures.some(
     item =>
-      titles.includes(item.title) &&
+      continues(item) &&
       (item.effectiveDueDate ?? '') > (effectiveDueDate ?? ''),
   );
   return entered
@@ -72,15 +73,4 @@ export function draftRenewal(
         category,
         reminderOffsets,
       };
-}
-
-/** The next year-end adjustment, if it has no date and so no reminder. */
-export function undatedYearEnd(procedures: Procedure[], thisYear: number) {
-  const next = procedures.find(
-    item =>
-      item.templateKey === 'yearEnd' &&
-      isOpen(item) &&
-      (item.guideline?.taxYear ?? 0) >= thisYear,
-  );
-  return next?.effectiveDueDate ? undefined : next;
 }

@@ -1,7 +1,7 @@
 import {Bullet} from '../../components/basics/Bullet';
 import {daysBetween} from '../../domain/calendar/days';
-import {closureOn} from '../../domain/calendar/shifting';
 import {prefectureOf} from '../../domain/home';
+import {doubtsAbout} from '../../domain/procedures/dateChoices';
 import {
   isOverdue,
   isPending,
@@ -68,7 +68,9 @@ export function DateFacts({procedure}: {procedure: Procedure}) {
       )}
       {ahead &&
         userOverrideDate !== null &&
-        closureOn(userOverrideDate) !== null && (
+        doubtsAbout(procedure, userOverrideDate, today).includes(
+          'closedDay',
+        ) && (
           <Bullet
             icon="alert-triangle"
             ink="amber"

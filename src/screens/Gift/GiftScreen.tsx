@@ -12,6 +12,7 @@ import {OverdueNotice} from '../../components/procedures/OverdueNotice';
 import {ProcedureCard} from '../../components/procedures/ProcedureCard';
 import {rules} from '../../data/rules';
 import {costlyGiftDates} from '../../domain/costlyDates';
+import {declaresGift} from '../../domain/procedures/guidance';
 import {wasFiledLate} from '../../domain/procedures/procedure';
 import {useHomeSelector, useWording} from '../../hooks/useStore';
 import {
@@ -26,7 +27,7 @@ export function GiftScreen() {
   const profile = useHomeSelector(selectProfile);
   const path = useHomeSelector(selectGiftPath);
   const others = useHomeSelector(selectProcedures).filter(
-    ({category, guideline}) => category === 'gift' && !guideline,
+    item => declaresGift(item) && !item.guideline,
   );
   if (!path) {
     return (
